@@ -1,0 +1,64 @@
+// The record format that iCloud sync and backup files share.
+import * as v from 'valibot';
+import type { RecordKind, RecordsByKind } from '../../types/records';
+import { activityCodec, groupCodec } from './catalogCodecs';
+import { entryCodec } from './entryCodec';
+import { baseFields, toIsoString, type RecordCodec } from './fields';
+import { goalCodec, reminderCodec } from './goalCodecs';
+import { clientCodec, invoiceCodec } from './invoiceCodecs';
+import { placeCodec } from './placeCodec';
+
+const CODECS: { [Kind in RecordKind]: RecordCodec<RecordsByKind[Kind]> } = {
+  group: groupCodec,
+  activity: activityCodec,
+  goal: goalCodec,
+  place: placeCodec,
+  reminder: reminderCodec,
+  client: clientCodec,
+  invoice: invoiceCodec,
+  setting: { schema: v.object({ ...baseFields, value: v.unknown() }) },
+  entry: entryCodec,
+};
+
+/** Referenced kinds precede the kinds that refer to them. */
+export const RECORD_KINDS = Object.keys(CODECS) as RecordKind[];
+
+/** Fields written by a newer app version, preserved so that they survive a round trip. */
+export type UnknownFields = Record<string, unknown>;
+
+export type StoredRecord<Kind extends RecordKind> = RecordsByKind[Kind] & {
+  unknownFields: UnknownFields | null;
+};
+
+export type ParseResult<Kind extends RecordKind> =
+  { success: true; record: StoredRecord<Kind> } | { success: false; reason: string };
+
+export function serializeRecord<Kind extends RecordKind>(
+  kind: Kind,
+  record: StoredRecord<Kind>,
+): Record<string, unknown> {
+  const { unknownFields, ...fields } = record;
+  return {
+    ...unknownFields,
+    ...fields,
+    ...CODECS[kind].serializeFields?.(record),
+    updatedAt: toIsoString(record.updatedAt),
+  };
+}
+
+export function parseRecord<Kind extends RecordKind>(
+  kind: Kind,
+  input: unknown,
+): ParseResult<Kind> {
+  const codec: RecordCodec<RecordsByKind[Kind]> = CODECS[kind];
+  const result = v.safeParse(codec.schema, input, { abortEarly: true });
+  if (!result.success) {
+    const [issue] = result.issues;
+    return { success: false, reason: `${v.getDotPath(issue) ?? kind}: ${issue.message}` };
+  }
+  const unknownEntries = Object.entries(input as UnknownFields).filter(
+    ([field]) => !(field in result.output),
+  );
+  const unknownFields = unknownEntries.length > 0 ? Object.fromEntries(unknownEntries) : null;
+  return { success: true, record: { ...result.output, unknownFields } };
+}

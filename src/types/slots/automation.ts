@@ -1,0 +1,5 @@
+export interface AutomationDevices {}
+
+export interface AutomationViews {}
+
+export type AutomationRoutes = {};

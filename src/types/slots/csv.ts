@@ -1,0 +1,3 @@
+export interface CsvDevices {}
+
+export type CsvRoutes = {};

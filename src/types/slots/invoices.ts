@@ -1,0 +1,3 @@
+export interface InvoicesDevices {}
+
+export type InvoicesRoutes = {};

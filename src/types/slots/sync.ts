@@ -1,0 +1,3 @@
+export interface SyncDevices {}
+
+export type SyncRoutes = {};
