@@ -1,0 +1,96 @@
+import { createTaskQueue } from '../rules/taskQueue';
+import type { Devices } from '../types/devices';
+import type { SqlConnection } from '../types/sql';
+import { installCatalogVersion } from './catalogVersion';
+import { beginChange, endChange, installJournal } from './journal';
+import { migrateSchema, readSchemaVersion } from './migrate';
+import { createSession, type Session } from './session';
+import { runStatements, runTransaction } from './transaction';
+
+/**
+ * Why query results may be stale: a tracked write, a write from Swift, records pulled from iCloud,
+ * a return to the foreground, or a change of environment (midnight, time zone, entitlement).
+ */
+export type ChangeCause = 'write' | 'external' | 'sync' | 'foreground' | 'environment';
+
+/** `now` is read once, when the operation is requested. */
+export type Operation<Result> = (session: Session, now: number) => Promise<Result>;
+
+export interface WriteResult<Result = void> {
+  result: Result;
+  /** Identifies the change for `undoChange`. Null if no record was modified. */
+  changeId: number | null;
+}
+
+/** Operations run one at a time. Awaiting one from inside another deadlocks: pass `session` on. */
+export interface Database {
+  read<Result>(operation: Operation<Result>): Promise<Result>;
+  /** The write path: one transaction that stamps, journals and announces what it modifies. */
+  write<Result>(operation: Operation<Result>): Promise<WriteResult<Result>>;
+  /** A transaction with no stamping, undo or announcement, for pulled records and local state. */
+  writeUntracked<Result>(operation: Operation<Result>): Promise<Result>;
+  announceChange(cause: ChangeCause): void;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (cause: ChangeCause) => void): () => void;
+  close(): Promise<void>;
+}
+
+export type DatabaseDevices = Pick<Devices, 'clock' | 'backgroundTasks'>;
+
+async function prepareConnection(connection: SqlConnection): Promise<void> {
+  await connection.query('PRAGMA busy_timeout = 5000');
+  const version = await readSchemaVersion(connection);
+  await runStatements(connection, ['PRAGMA journal_mode = WAL', 'PRAGMA synchronous = FULL']);
+  await migrateSchema(connection, version);
+  await installJournal(connection);
+  await installCatalogVersion(connection);
+}
+
+export async function openDatabase(
+  connection: SqlConnection,
+  { clock, backgroundTasks }: DatabaseDevices,
+): Promise<Database> {
+  await backgroundTasks.runTask(() => prepareConnection(connection));
+
+  const session = createSession(connection);
+  const enqueueTask = createTaskQueue();
+  const listeners = new Set<(cause: ChangeCause) => void>();
+  let lastChangeId = 0;
+
+  function announceChange(cause: ChangeCause) {
+    listeners.forEach(listener => listener(cause));
+  }
+
+  function writeUntracked<Result>(operation: Operation<Result>): Promise<Result> {
+    const now = clock.getTime();
+    // iOS terminates an app that is suspended while it holds a lock in the App Group.
+    return backgroundTasks.runTask(() =>
+      enqueueTask(() => runTransaction(connection, () => operation(session, now))),
+    );
+  }
+
+  return {
+    read(operation) {
+      const now = clock.getTime();
+      return enqueueTask(() => operation(session, now));
+    },
+    async write(operation) {
+      const changeId = ++lastChangeId;
+      const outcome = await writeUntracked(async (_session, now) => {
+        await beginChange(connection, changeId, now);
+        const result = await operation(session, now);
+        const hasChanges = await endChange(connection, changeId);
+        return { result, changeId: hasChanges ? changeId : null };
+      });
+      announceChange('write');
+      return outcome;
+    },
+    writeUntracked,
+    announceChange,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => enqueueTask(() => connection.close()),
+  };
+}
