@@ -1,0 +1,20 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { FREE_ENTITLEMENT } from '../../rules/pro';
+import type { Entitlement } from '../../types/billing';
+
+type EntitlementState = Entitlement & { isPro: boolean };
+
+const initialState: EntitlementState = { ...FREE_ENTITLEMENT, isPro: false };
+
+export const entitlementSlice = createSlice({
+  name: 'entitlement',
+  initialState,
+  reducers: {
+    setEntitlement(state, action: PayloadAction<EntitlementState>) {
+      // Assigning fields keeps the state's identity when nothing changed.
+      Object.assign(state, action.payload);
+    },
+  },
+});
+
+export const { setEntitlement } = entitlementSlice.actions;

@@ -1,0 +1,15 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { entitlementSlice } from './slices/entitlementSlice';
+import { noticesSlice } from './slices/noticesSlice';
+import { revisionSlice } from './slices/revisionSlice';
+
+export function createAppStore() {
+  return configureStore({ reducer: combineSlices(revisionSlice, entitlementSlice, noticesSlice) });
+}
+
+type AppStore = ReturnType<typeof createAppStore>;
+
+export const useAppStore = useStore.withTypes<AppStore>();
+export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+export const useAppSelector = useSelector.withTypes<ReturnType<AppStore['getState']>>();

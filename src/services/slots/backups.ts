@@ -1,0 +1,3 @@
+import type { Worker } from '../workers';
+
+export const backupsWorkers: Worker[] = [];
