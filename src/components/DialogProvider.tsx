@@ -1,0 +1,72 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { DialogContext, type DialogRequest, type ShowDialog } from '../hooks/useDialog';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { useStyles } from './DialogProvider.styles';
+import { layout } from './layout.styles';
+
+interface PendingDialog extends DialogRequest<unknown> {
+  resolve(value: unknown): void;
+}
+
+/** Shows dialogs one at a time. They are plain views, since iOS drops a Modal during a transition. */
+export function DialogProvider({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const [queue, setQueue] = useState<PendingDialog[]>([]);
+  const [dialog] = queue;
+  useAnnouncement(dialog?.title);
+
+  const showDialog = useCallback<ShowDialog>(request => {
+    Keyboard.dismiss();
+    return new Promise(resolve => setQueue(pending => [...pending, { ...request, resolve }]));
+  }, []);
+
+  function closeDialog(value: unknown) {
+    setQueue(pending => pending.filter(other => other !== dialog));
+    dialog?.resolve(value);
+  }
+
+  return (
+    <DialogContext value={showDialog}>
+      <View aria-hidden={dialog !== undefined} collapsable={false} style={layout.fill}>
+        {children}
+      </View>
+      {dialog && (
+        <View
+          role="alertdialog"
+          aria-modal
+          aria-label={dialog.title}
+          onAccessibilityEscape={() => closeDialog(null)}
+          style={styles.backdrop}
+        >
+          <View style={styles.card}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              <AppText role="heading" variant="heading">
+                {dialog.title}
+              </AppText>
+              {dialog.message !== undefined && <AppText color="muted">{dialog.message}</AppText>}
+              {dialog.content}
+              <View style={styles.actions}>
+                {dialog.actions.map(({ label, value, variant }) => (
+                  <Button
+                    key={label}
+                    label={label}
+                    variant={variant}
+                    onPress={() => closeDialog(value)}
+                  />
+                ))}
+                <Button
+                  label={dialog.cancelLabel ?? 'Cancel'}
+                  variant="link"
+                  onPress={() => closeDialog(null)}
+                />
+              </View>
+            </ScrollView>
+          </View>
+        </View>
+      )}
+    </DialogContext>
+  );
+}

@@ -1,0 +1,3 @@
+import type { CsvDevices } from '../../types/slots/csv';
+
+export const csvDevices: CsvDevices = {};

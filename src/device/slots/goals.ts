@@ -1,0 +1,3 @@
+import type { GoalsDevices } from '../../types/slots/goals';
+
+export const goalsDevices: GoalsDevices = {};

@@ -1,0 +1,3 @@
+import type { InvoicesDevices } from '../../types/slots/invoices';
+
+export const invoicesDevices: InvoicesDevices = {};

@@ -1,0 +1,3 @@
+import type { SyncDevices } from '../../types/slots/sync';
+
+export const syncDevices: SyncDevices = {};

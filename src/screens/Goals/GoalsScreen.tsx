@@ -1,0 +1,5 @@
+import { Header } from '../../components/Header';
+
+export function GoalsScreen() {
+  return <Header title="Goals" />;
+}

@@ -1,0 +1,3 @@
+export function AutomationSettings() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CsvSettings() {
+  return null;
+}

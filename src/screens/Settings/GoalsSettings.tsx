@@ -1,0 +1,7 @@
+export function GoalsSettings() {
+  return null;
+}
+
+export function ProSettings() {
+  return null;
+}

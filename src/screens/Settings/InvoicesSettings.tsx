@@ -1,0 +1,3 @@
+export function InvoicesSettings() {
+  return null;
+}

@@ -1,0 +1,125 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
+import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { EmptyState } from '../../components/EmptyState';
+import { FloatingButton } from '../../components/FloatingButton';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { layout } from '../../components/layout.styles';
+import { LiveDuration } from '../../components/LiveDuration';
+import { PeriodStepper } from '../../components/PeriodStepper';
+import { QueryError } from '../../components/QueryError';
+import { useNow } from '../../hooks/useNow';
+import { useQuery } from '../../hooks/useQuery';
+import { getPeriodBounds, parseDateKey, toDateKey } from '../../rules/calendar';
+import { isTicking } from '../../rules/entryTiming';
+import { describeDay } from '../../rules/format';
+import { containsInstant } from '../../rules/intervals';
+import { loadTimelineDay, type TimelineDay } from '../../services/timeline';
+import type { TabProps } from '../../types/navigation';
+import { DayCanvas } from './DayCanvas';
+import { DayList } from './DayList';
+import { MonthSheet } from './MonthSheet';
+
+const SWIPE_DISTANCE = 50;
+
+function DayTotal({ day }: { day: TimelineDay }) {
+  const isGrowing = containsInstant(day.bounds, day.loadedAt) && day.entries.some(isTicking);
+  return (
+    <>
+      <LiveDuration durationMs={day.totalMs} measuredAt={isGrowing ? day.loadedAt : null} /> tracked
+    </>
+  );
+}
+
+export function TimelineScreen({ navigation, route }: TabProps<'Timeline'>) {
+  const now = useNow(null);
+  const dateKey = route.params?.date;
+  const selectedDay = dateKey === undefined ? null : parseDateKey(dateKey);
+  const { data: day, error } = useQuery(loadTimelineDay, selectedDay);
+  const [isListView, setIsListView] = useState(false);
+  const [isMonthOpen, setIsMonthOpen] = useState(false);
+  const bounds = getPeriodBounds('day', selectedDay ?? now);
+  const DayView = isListView ? DayList : DayCanvas;
+
+  /** Today is stored as no date, so that the screen follows midnight. */
+  function selectDay(instant: number) {
+    const isPast = instant < getPeriodBounds('day', now).start;
+    navigation.setParams({ date: isPast ? toDateKey(instant) : undefined });
+    setIsMonthOpen(false);
+  }
+
+  function stepDay(offset: number) {
+    selectDay(getPeriodBounds('day', bounds.start, { offset }).start);
+  }
+
+  const swipeGesture = usePanGesture({
+    activeOffsetX: [-20, 20],
+    failOffsetY: [-15, 15],
+    onDeactivate({ translationX, canceled }) {
+      if (!canceled && Math.abs(translationX) >= SWIPE_DISTANCE) {
+        stepDay(-Math.sign(translationX));
+      }
+    },
+  });
+
+  return (
+    <View style={layout.fill}>
+      <Header
+        title="Timeline"
+        caption={day ? <DayTotal day={day} /> : ' '}
+        isOverlapped
+        actions={
+          <IconButton
+            icon={isListView ? ChartNoAxesGantt : List}
+            label={isListView ? 'Show as timeline' : 'Show as list'}
+            variant="header"
+            onPress={() => setIsListView(!isListView)}
+          />
+        }
+      />
+      <PeriodStepper
+        {...describeDay(bounds.start, now)}
+        unitName="day"
+        canStepForward={bounds.end <= now}
+        onStep={stepDay}
+        titleAction={{ label: 'choose a day', onPress: () => setIsMonthOpen(true) }}
+      />
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <View collapsable={false} style={layout.fill}>
+          {day && day.entries.length > 0 && !error ? (
+            <DayView key={day.bounds.start} day={day} />
+          ) : (
+            <ScrollView contentContainerStyle={layout.screenContent}>
+              <QueryError error={error} />
+              {day && !error && (
+                <EmptyState
+                  icon={CalendarRange}
+                  title="Nothing tracked"
+                  hint="Start a timer on the Track tab, or log time that you forgot."
+                />
+              )}
+            </ScrollView>
+          )}
+        </View>
+      </GestureDetector>
+      <FloatingButton
+        label="Log time"
+        icon={Plus}
+        onPress={() => navigation.navigate('EntryEditor', { day: bounds.start })}
+      />
+      {isMonthOpen && (
+        <MonthSheet
+          selectedDay={bounds.start}
+          now={now}
+          onSelect={selectDay}
+          onClose={() => setIsMonthOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
