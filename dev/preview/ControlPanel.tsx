@@ -1,0 +1,37 @@
+import { useSyncExternalStore, type ComponentType } from 'react';
+import type { Runtime } from '../../src/services/runtime';
+import { loadSampleData } from '../sampleData/loadSampleData';
+import { PanelButton, PanelSection, type PanelProps } from './panelControls';
+
+interface ControlPanelProps {
+  runtime: Runtime;
+  panels: ComponentType<PanelProps>[];
+  deleteAllFiles(): Promise<void>;
+}
+
+export function ControlPanel({ runtime, panels, deleteAllFiles }: ControlPanelProps) {
+  const state = useSyncExternalStore(runtime.subscribe, runtime.getState);
+  const services = state.status === 'ready' ? state.services : null;
+
+  async function resetPreview() {
+    await runtime.stop();
+    await deleteAllFiles();
+    localStorage.clear();
+    window.location.reload();
+  }
+
+  return (
+    <>
+      <PanelSection title="Sample data">
+        {services && (
+          <>
+            <PanelButton label="Load three months" onClick={() => loadSampleData(services, 92)} />
+            <PanelButton label="Load ten years" onClick={() => loadSampleData(services, 3653)} />
+          </>
+        )}
+        <PanelButton label="Reset" onClick={resetPreview} />
+      </PanelSection>
+      {services && panels.map((Panel, index) => <Panel key={index} services={services} />)}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { DatabaseFiles } from '../../src/types/sql';
+import type { WorkerHandlers } from './databaseWorker';
+
+/** SQLite files in the browser's origin-private file system, accessed through a worker. */
+export function createBrowserDatabaseFiles() {
+  const worker = new Worker(new URL('./databaseWorker.ts', import.meta.url), { type: 'module' });
+  const pendingRequests = new Map<
+    number,
+    { resolve(result: never): void; reject(error: Error): void }
+  >();
+  let lastRequestId = 0;
+
+  worker.onmessage = ({ data: { requestId, result, errorMessage } }) => {
+    const request = pendingRequests.get(requestId);
+    pendingRequests.delete(requestId);
+    if (errorMessage === undefined) {
+      request?.resolve(result as never);
+    } else {
+      request?.reject(new Error(errorMessage));
+    }
+  };
+
+  function callWorker<Method extends keyof WorkerHandlers>(
+    method: Method,
+    ...args: Parameters<WorkerHandlers[Method]>
+  ) {
+    return new Promise<Awaited<ReturnType<WorkerHandlers[Method]>>>((resolve, reject) => {
+      pendingRequests.set(++lastRequestId, { resolve, reject });
+      worker.postMessage({ requestId: lastRequestId, method, args });
+    });
+  }
+
+  const databaseFiles: DatabaseFiles = {
+    async open(fileName) {
+      await callWorker('open', fileName);
+      return {
+        query: (sql, params) => callWorker('query', fileName, sql, params),
+        close: () => callWorker('close', fileName),
+      };
+    },
+  };
+  return { ...databaseFiles, deleteAllFiles: () => callWorker('deleteAllFiles') };
+}

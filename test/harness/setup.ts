@@ -1,0 +1,8 @@
+import { runCleanups } from './cleanup';
+import { setTimeZone } from './time';
+
+afterEach(async () => {
+  await runCleanups();
+  jest.useRealTimers();
+  setTimeZone('UTC');
+});

@@ -1,0 +1,3 @@
+export function createAutomationStandIns(_clock: { getTime(): number }) {
+  return {};
+}

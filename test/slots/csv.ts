@@ -1,0 +1,3 @@
+export function createCsvStandIns(_clock: { getTime(): number }) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createGoalsStandIns(_clock: { getTime(): number }) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createInvoicesStandIns(_clock: { getTime(): number }) {
+  return {};
+}

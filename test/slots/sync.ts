@@ -1,0 +1,3 @@
+export function createSyncStandIns(_clock: { getTime(): number }) {
+  return {};
+}
