@@ -1,13 +1,24 @@
 import migrations from '../../drizzle/migrations.json';
 import type { SqlConnection } from '../types/sql';
 import { PLACE_ROUTINES } from './routines/places';
+import { INVOICES_ROUTINES } from './routines/invoices';
+import { SEARCH_ROUTINES } from './routines/search';
+import { SYNC_ROUTINES } from './routines/sync';
 import { TIMER_ROUTINES } from './routines/timer';
+import { TOTALS_ROUTINES } from './routines/totals';
 import { runStatements, runTransaction } from './transaction';
 
 export const SCHEMA_VERSION = migrations.length;
 
 /** The views and triggers of the current version. They hold no data, so they are replaced whole. */
-const ROUTINES = [...TIMER_ROUTINES, ...PLACE_ROUTINES];
+const ROUTINES = [
+  ...TIMER_ROUTINES,
+  ...PLACE_ROUTINES,
+  ...TOTALS_ROUTINES,
+  ...SEARCH_ROUTINES,
+  ...SYNC_ROUTINES,
+  ...INVOICES_ROUTINES,
+];
 
 export class NewerSchemaError extends Error {
   constructor(version: number) {

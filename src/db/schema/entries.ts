@@ -62,6 +62,9 @@ export const entries = sqliteTable(
     index('entries_by_invoice')
       .on(table.invoiceId)
       .where(sql`invoice_id IS NOT NULL`),
+    index('entries_unbilled')
+      .on(table.start, table.end, table.pausedMs, table.rateCentsSnapshot)
+      .where(sql`deleted = 0 AND invoice_id IS NULL AND rate_cents_snapshot IS NOT NULL`),
     index('entries_by_deleted_at')
       .on(table.deletedAt)
       .where(sql`deleted_at IS NOT NULL`),
