@@ -1,3 +1,7 @@
+import type { Interval } from '../time';
+
 export interface InvoicesDevices {}
 
-export type InvoicesRoutes = {};
+export type InvoicesRoutes = {
+  Timesheet: { range?: Interval; activityIds?: string[] };
+};
