@@ -1,3 +1,5 @@
+import { createRecordingFileSharer, createScriptedFilePicker } from '../standIns/files';
+
 export function createCsvStandIns(_clock: { getTime(): number }) {
-  return {};
+  return { filePicker: createScriptedFilePicker(), fileSharer: createRecordingFileSharer() };
 }

@@ -1,3 +1,5 @@
 import type { CsvDevices } from '../../types/slots/csv';
+import { filePicker } from '../filePicker';
+import { fileSharer } from '../fileSharer';
 
-export const csvDevices: CsvDevices = {};
+export const csvDevices: CsvDevices = { filePicker, fileSharer };

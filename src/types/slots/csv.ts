@@ -1,3 +1,8 @@
-export interface CsvDevices {}
+import type { FilePicker, FileSharer } from '../files';
+
+export interface CsvDevices {
+  filePicker: FilePicker;
+  fileSharer: FileSharer;
+}
 
 export type CsvRoutes = {};
