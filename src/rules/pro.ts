@@ -1,4 +1,4 @@
-import type { Entitlement } from '../types/billing';
+import type { Entitlement, Product } from '../types/billing';
 
 export const FREE_ENTITLEMENT: Entitlement = { status: 'free', productId: null, expiresAt: null };
 
@@ -8,4 +8,17 @@ export function hasProAccess({ status, expiresAt }: Entitlement, now: number): b
     return expiresAt === null || now < Date.parse(expiresAt);
   }
   return status === 'lifetime';
+}
+
+/** Excludes what the user already has, so that nobody pays twice. */
+export function listPurchasableProducts(
+  products: readonly Product[],
+  entitlement: Entitlement,
+  now: number,
+): Product[] {
+  if (entitlement.status === 'lifetime') {
+    return [];
+  }
+  const ownedProductId = hasProAccess(entitlement, now) ? entitlement.productId : null;
+  return products.filter(product => product.id !== ownedProductId);
 }

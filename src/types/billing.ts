@@ -18,3 +18,23 @@ export type ProFeature =
   | 'calendar'
   | 'health'
   | 'reminders';
+
+export type Plan = 'monthly' | 'yearly' | 'lifetime';
+
+export interface Product {
+  id: string;
+  plan: Plan;
+  /** The billed price, formatted by the store in the user's currency. */
+  displayPrice: string;
+  /** 0 if the product has no free trial or the user has already had it. */
+  trialDays: number;
+}
+
+/** Every method rejects if the store fails. */
+export interface Billing {
+  getProducts(): Promise<Product[]>;
+  /** Resolves to null if the user cancels. */
+  purchase(productId: string): Promise<Entitlement | null>;
+  restore(): Promise<Entitlement>;
+  currentEntitlement(): Promise<Entitlement>;
+}

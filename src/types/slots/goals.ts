@@ -1,5 +1,8 @@
-import type { ProFeature } from '../billing';
+import type { Billing, ProFeature } from '../billing';
 
-export interface GoalsDevices {}
+export interface GoalsDevices {
+  /** Without it, purchases are unavailable. */
+  billing?: Billing;
+}
 
 export type GoalsRoutes = { Paywall: { feature?: ProFeature } };
