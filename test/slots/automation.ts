@@ -1,3 +1,5 @@
+import { createScriptedCalendarStore } from '../standIns/calendarStore';
+
 export function createAutomationStandIns(_clock: { getTime(): number }) {
-  return {};
+  return { calendarStore: createScriptedCalendarStore() };
 }

@@ -1,4 +1,8 @@
-export interface AutomationDevices {}
+import type { CalendarStore } from '../calendarEvents';
+
+export interface AutomationDevices {
+  calendarStore: CalendarStore;
+}
 
 export interface AutomationViews {}
 
