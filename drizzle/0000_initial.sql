@@ -2,8 +2,10 @@ CREATE TABLE `activities` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
-	`unsent` integer DEFAULT true NOT NULL,
 	`unknown_fields` text,
+	`unsent` integer DEFAULT true NOT NULL,
+	`cloud_tag` text,
+	`cloud_epoch` integer,
 	`name` text NOT NULL,
 	`color` text NOT NULL,
 	`icon` text NOT NULL,
@@ -21,8 +23,10 @@ CREATE TABLE `activity_groups` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
-	`unsent` integer DEFAULT true NOT NULL,
 	`unknown_fields` text,
+	`unsent` integer DEFAULT true NOT NULL,
+	`cloud_tag` text,
+	`cloud_epoch` integer,
 	`name` text NOT NULL,
 	`sort_order` integer NOT NULL
 );
@@ -32,8 +36,10 @@ CREATE TABLE `entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
-	`unsent` integer DEFAULT true NOT NULL,
 	`unknown_fields` text,
+	`unsent` integer DEFAULT true NOT NULL,
+	`cloud_tag` text,
+	`cloud_epoch` integer,
 	`activity_id` text NOT NULL,
 	`start_at` integer NOT NULL,
 	`end_at` integer,
@@ -53,7 +59,7 @@ CREATE TABLE `entries` (
 	CONSTRAINT "entries_duration_not_negative" CHECK(end_at IS NULL OR end_at - start_at >= paused_ms)
 );
 --> statement-breakpoint
-CREATE INDEX `entries_unsent` ON `entries` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE INDEX `entries_unsent` ON `entries` (`id`) WHERE unsent = 1 AND source <> 'health';--> statement-breakpoint
 CREATE UNIQUE INDEX `entries_single_running` ON `entries` (`deleted`) WHERE end_at IS NULL AND deleted = 0;--> statement-breakpoint
 CREATE INDEX `entries_by_span` ON `entries` (`span_limit`,`start_at`,`end_at`,`paused_ms`,`activity_id`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `entries_by_end` ON `entries` (`end_at`) WHERE deleted = 0;--> statement-breakpoint
@@ -66,8 +72,10 @@ CREATE TABLE `goals` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
-	`unsent` integer DEFAULT true NOT NULL,
 	`unknown_fields` text,
+	`unsent` integer DEFAULT true NOT NULL,
+	`cloud_tag` text,
+	`cloud_epoch` integer,
 	`target_type` text NOT NULL,
 	`target_id` text NOT NULL,
 	`period` text NOT NULL,
@@ -82,8 +90,10 @@ CREATE TABLE `reminders` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
-	`unsent` integer DEFAULT true NOT NULL,
 	`unknown_fields` text,
+	`unsent` integer DEFAULT true NOT NULL,
+	`cloud_tag` text,
+	`cloud_epoch` integer,
 	`title` text NOT NULL,
 	`time` text NOT NULL,
 	`weekdays` text NOT NULL,
@@ -96,8 +106,10 @@ CREATE TABLE `clients` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
-	`unsent` integer DEFAULT true NOT NULL,
 	`unknown_fields` text,
+	`unsent` integer DEFAULT true NOT NULL,
+	`cloud_tag` text,
+	`cloud_epoch` integer,
 	`name` text NOT NULL,
 	`address` text NOT NULL
 );
@@ -107,8 +119,10 @@ CREATE TABLE `invoices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
-	`unsent` integer DEFAULT true NOT NULL,
 	`unknown_fields` text,
+	`unsent` integer DEFAULT true NOT NULL,
+	`cloud_tag` text,
+	`cloud_epoch` integer,
 	`number` text NOT NULL,
 	`client_name` text NOT NULL,
 	`from_date` text NOT NULL,
@@ -124,8 +138,10 @@ CREATE TABLE `places` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
-	`unsent` integer DEFAULT true NOT NULL,
 	`unknown_fields` text,
+	`unsent` integer DEFAULT true NOT NULL,
+	`cloud_tag` text,
+	`cloud_epoch` integer,
 	`name` text NOT NULL,
 	`lat` real NOT NULL,
 	`lng` real NOT NULL,
@@ -144,9 +160,29 @@ CREATE TABLE `settings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
 	`deleted` integer DEFAULT false NOT NULL,
-	`unsent` integer DEFAULT true NOT NULL,
 	`unknown_fields` text,
+	`unsent` integer DEFAULT true NOT NULL,
+	`cloud_tag` text,
+	`cloud_epoch` integer,
 	`value` text
 );
 --> statement-breakpoint
-CREATE INDEX `settings_unsent` ON `settings` (`id`) WHERE unsent = 1;
+CREATE INDEX `settings_unsent` ON `settings` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE TABLE `conflicts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted` integer DEFAULT false NOT NULL,
+	`unknown_fields` text,
+	`unsent` integer DEFAULT true NOT NULL,
+	`cloud_tag` text,
+	`cloud_epoch` integer,
+	`losing_version` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `conflicts_unsent` ON `conflicts` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE TABLE `quarantined_records` (
+	`key` text PRIMARY KEY NOT NULL,
+	`tag` text NOT NULL,
+	`payload` text NOT NULL
+);

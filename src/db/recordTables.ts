@@ -6,7 +6,9 @@ import { entries } from './schema/entries';
 import { goals, reminders } from './schema/goals';
 import { clients, invoices } from './schema/invoices';
 import { places } from './schema/places';
+import { createSyncColumns } from './schema/recordColumns';
 import { settings } from './schema/settings';
+import { conflicts } from './schema/sync';
 
 export const RECORD_TABLES = {
   group: groups,
@@ -18,6 +20,7 @@ export const RECORD_TABLES = {
   client: clients,
   invoice: invoices,
   setting: settings,
+  conflict: conflicts,
 } satisfies { [Kind in RecordKind]: { $inferSelect: RecordsByKind[Kind] } };
 
 export type RecordTable = (typeof RECORD_TABLES)[RecordKind];
@@ -27,10 +30,12 @@ export interface RecordField {
   column: SQLiteColumn;
 }
 
-/** Lists the columns that make up a stored record: all but `unsent` and the generated ones. */
+const SYNC_FIELDS = Object.keys(createSyncColumns());
+
+/** Lists the columns that make up a stored record: all but the sync state and the generated ones. */
 export function listRecordFields(table: RecordTable): RecordField[] {
   const columns: Record<string, SQLiteColumn> = getTableColumns(table);
   return Object.entries(columns)
-    .filter(([field, column]) => field !== 'unsent' && !column.generated)
+    .filter(([field, column]) => !SYNC_FIELDS.includes(field) && !column.generated)
     .map(([field, column]) => ({ field, column }));
 }

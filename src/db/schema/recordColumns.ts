@@ -1,6 +1,17 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { index, integer, text, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { UnknownFields } from '../../rules/records/serialization';
+
+/** A row's sync state. It is not part of the record, so undo and backups exclude it. */
+export function createSyncColumns() {
+  return {
+    unsent: integer('unsent', { mode: 'boolean' }).notNull().default(true),
+    /** The change tag of the last iCloud version that this phone has seen. */
+    cloudTag: text('cloud_tag'),
+    /** The value of `SyncState.epoch` when `cloudTag` was stored. */
+    cloudEpoch: integer('cloud_epoch'),
+  };
+}
 
 /** The columns of every record table. The write path maintains `updatedAt` and `unsent`. */
 export function createRecordColumns() {
@@ -8,13 +19,16 @@ export function createRecordColumns() {
     id: text('id').primaryKey(),
     updatedAt: integer('updated_at').notNull(),
     deleted: integer('deleted', { mode: 'boolean' }).notNull().default(false),
-    unsent: integer('unsent', { mode: 'boolean' }).notNull().default(true),
     unknownFields: text('unknown_fields', { mode: 'json' }).$type<UnknownFields>(),
+    ...createSyncColumns(),
   };
 }
 
+/** Matches the rows to upload. App Review guideline 5.1.3(ii) bars health data from iCloud. */
+export function isPendingUpload(tableName: string): SQL {
+  return tableName === 'entries' ? sql`unsent = 1 AND source <> 'health'` : sql`unsent = 1`;
+}
+
 export function createUnsentIndex(tableName: string, idColumn: SQLiteColumn) {
-  return index(`${tableName}_unsent`)
-    .on(idColumn)
-    .where(sql`unsent = 1`);
+  return index(`${tableName}_unsent`).on(idColumn).where(isPendingUpload(tableName));
 }

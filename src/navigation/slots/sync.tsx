@@ -1,6 +1,7 @@
+import { SyncConflictsScreen } from '../../screens/Sync/SyncConflictsScreen';
 import { Stack } from '../stack';
 
-export const syncScreens = <Stack.Group>{null}</Stack.Group>;
+export const syncScreens = <Stack.Screen name="SyncConflicts" component={SyncConflictsScreen} />;
 
 /** Rendered once inside the navigation container. Calls this feature's start-up hooks. */
 export function SyncStartup() {

@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import type { RecordKind, RecordsByKind } from '../../types/records';
 import { activityCodec, groupCodec } from './catalogCodecs';
+import { conflictCodec } from './conflictCodec';
 import { entryCodec } from './entryCodec';
 import { baseFields, toIsoString, type RecordCodec } from './fields';
 import { goalCodec, reminderCodec } from './goalCodecs';
@@ -18,6 +19,7 @@ const CODECS: { [Kind in RecordKind]: RecordCodec<RecordsByKind[Kind]> } = {
   invoice: invoiceCodec,
   setting: { schema: v.object({ ...baseFields, value: v.unknown() }) },
   entry: entryCodec,
+  conflict: conflictCodec,
 };
 
 /** Referenced kinds precede the kinds that refer to them. */

@@ -1,3 +1,3 @@
 export interface SyncDevices {}
 
-export type SyncRoutes = {};
+export type SyncRoutes = { SyncConflicts: undefined };

@@ -1,0 +1,41 @@
+import type { BaseRecord, Entry } from './records';
+
+/** The version of an entry that lost to a concurrent edit. It syncs, so every phone offers it. */
+export interface Conflict extends BaseRecord {
+  losingVersion: Entry;
+  createdAt: number;
+}
+
+declare module './records' {
+  interface RecordsByKind {
+    conflict: Conflict;
+  }
+}
+
+/** The pauses that last until the user agrees to upload. */
+export const CONSENT_REASONS = ['accountChanged', 'dataPurged'] as const;
+export type ConsentReason = (typeof CONSENT_REASONS)[number];
+
+export type PauseReason =
+  | ConsentReason
+  | 'disabled'
+  | 'offline'
+  | 'signedOut'
+  | 'restricted'
+  | 'quotaExceeded'
+  | 'unavailable'
+  | 'rejected'
+  | 'localFailure';
+
+/** CloudKit does not report how many changes remain, so a download has no total. */
+export type SyncProgress =
+  | { direction: 'download'; recordCount: number }
+  | { direction: 'upload'; recordCount: number; totalCount: number };
+
+export interface SyncStatus {
+  isSyncing: boolean;
+  /** Stays set during a retry, until a run succeeds. */
+  pauseReason: PauseReason | null;
+  /** Set only for a transfer of more than one batch. */
+  progress: SyncProgress | null;
+}
