@@ -1,3 +1,6 @@
+import { immediateBackgroundTasks } from '../standIns/backgroundTasks';
+import { createExtensionsStandIn } from '../standIns/extensions';
+
 export function createExtensionsStandIns(_clock: { getTime(): number }) {
-  return { backgroundTasks: { runTask: <Result>(task: () => Promise<Result>) => task() } };
+  return { backgroundTasks: immediateBackgroundTasks, extensions: createExtensionsStandIn() };
 }

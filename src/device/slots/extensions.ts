@@ -1,5 +1,5 @@
 import type { ExtensionsDevices } from '../../types/slots/extensions';
+import { backgroundTasks } from '../backgroundTasks';
+import { extensions } from '../extensions';
 
-export const extensionsDevices: ExtensionsDevices = {
-  backgroundTasks: { runTask: <Result>(task: () => Promise<Result>) => task() },
-};
+export const extensionsDevices: ExtensionsDevices = { backgroundTasks, extensions };

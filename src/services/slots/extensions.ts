@@ -1,3 +1,4 @@
+import { startExtensionsWorker } from '../extensions/extensionsWorker';
 import type { Worker } from '../workers';
 
-export const extensionsWorkers: Worker[] = [];
+export const extensionsWorkers: Worker[] = [startExtensionsWorker];

@@ -1,10 +1,8 @@
-export interface BackgroundTasks {
-  /** Keeps iOS from suspending the app until `task` settles. Calls `task` synchronously. */
-  runTask<Result>(task: () => Promise<Result>): Promise<Result>;
-}
+import type { BackgroundTasks, Extensions } from '../extensions';
 
 export interface ExtensionsDevices {
   backgroundTasks: BackgroundTasks;
+  extensions: Extensions;
 }
 
-export type ExtensionsRoutes = {};
+export type ExtensionsRoutes = { Widget: undefined };
