@@ -151,6 +151,16 @@ CREATE TABLE `places` (
 );
 --> statement-breakpoint
 CREATE INDEX `places_unsent` ON `places` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE TABLE `entry_rollups` (
+	`bucket` integer NOT NULL,
+	`activity_id` text NOT NULL,
+	`duration_ms` integer NOT NULL,
+	`earnings_1` integer NOT NULL,
+	`earnings_100` integer NOT NULL,
+	`earnings_1000` integer NOT NULL,
+	PRIMARY KEY(`bucket`, `activity_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `local_settings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`value` text
