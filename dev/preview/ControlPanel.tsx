@@ -1,21 +1,22 @@
 import { useSyncExternalStore, type ComponentType } from 'react';
 import type { Runtime } from '../../src/services/runtime';
+import type { DatabaseFiles } from '../../src/types/sql';
 import { loadSampleData } from '../sampleData/loadSampleData';
 import { PanelButton, PanelSection, type PanelProps } from './panelControls';
 
 interface ControlPanelProps {
   runtime: Runtime;
   panels: ComponentType<PanelProps>[];
-  deleteAllFiles(): Promise<void>;
+  databaseFiles: DatabaseFiles;
 }
 
-export function ControlPanel({ runtime, panels, deleteAllFiles }: ControlPanelProps) {
+export function ControlPanel({ runtime, panels, databaseFiles }: ControlPanelProps) {
   const state = useSyncExternalStore(runtime.subscribe, runtime.getState);
   const services = state.status === 'ready' ? state.services : null;
 
   async function resetPreview() {
     await runtime.stop();
-    await deleteAllFiles();
+    await Promise.all((await databaseFiles.listFiles()).map(databaseFiles.deleteFile));
     localStorage.clear();
     window.location.reload();
   }

@@ -38,6 +38,14 @@ export function createBrowserDatabaseFiles() {
         close: () => callWorker('close', fileName),
       };
     },
+    getPath: fileName => `/${fileName}`,
+    listFiles: () => callWorker('listFiles'),
+    copyFile: (sourceName, targetName) => callWorker('copyFile', sourceName, targetName),
+    async moveFile(sourceName, targetName) {
+      await callWorker('copyFile', sourceName, targetName);
+      await callWorker('deleteFile', sourceName);
+    },
+    deleteFile: fileName => callWorker('deleteFile', fileName),
   };
-  return { ...databaseFiles, deleteAllFiles: () => callWorker('deleteAllFiles') };
+  return databaseFiles;
 }

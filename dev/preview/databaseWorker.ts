@@ -22,8 +22,12 @@ async function createHandlers() {
       databases.get(fileName)?.close();
       databases.delete(fileName);
     },
-    deleteAllFiles() {
-      pool.getFileNames().forEach(path => pool.unlink(path));
+    listFiles: () => pool.getFileNames().map(path => path.slice(1)),
+    async copyFile(sourceName: string, targetName: string) {
+      await pool.importDb(`/${targetName}`, await pool.exportFile(`/${sourceName}`));
+    },
+    deleteFile(fileName: string) {
+      pool.unlink(`/${fileName}`);
     },
   };
 }

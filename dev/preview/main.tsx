@@ -44,11 +44,7 @@ function startPreview() {
   const { App, runtime } = createApp(devices, null);
   appRoot.render(<App />);
   createRoot(panelElement).render(
-    <ControlPanel
-      runtime={runtime}
-      panels={panels}
-      deleteAllFiles={context.databaseFiles.deleteAllFiles}
-    />,
+    <ControlPanel runtime={runtime} panels={panels} databaseFiles={context.databaseFiles} />,
   );
   panelElement.showPopover();
 }

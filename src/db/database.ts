@@ -1,10 +1,12 @@
+import { DATABASE_FILE_NAME } from '../constants/database';
 import { createTaskQueue } from '../rules/taskQueue';
 import type { Devices } from '../types/devices';
 import type { SqlConnection } from '../types/sql';
 import { installCatalogVersion } from './catalogVersion';
 import { beginChange, endChange, installJournal } from './journal';
-import { migrateSchema, readSchemaVersion } from './migrate';
+import { migrateSchema, readSchemaVersion, SCHEMA_VERSION } from './migrate';
 import { createSession, type Session } from './session';
+import { createSnapshot } from './snapshots';
 import { runStatements, runTransaction } from './transaction';
 
 /**
@@ -35,23 +37,34 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export type DatabaseDevices = Pick<Devices, 'clock' | 'backgroundTasks'>;
+type DatabaseDevices = Pick<Devices, 'clock' | 'backgroundTasks' | 'databaseFiles'>;
 
-async function prepareConnection(connection: SqlConnection): Promise<void> {
-  await connection.query('PRAGMA busy_timeout = 5000');
-  const version = await readSchemaVersion(connection);
-  await runStatements(connection, ['PRAGMA journal_mode = WAL', 'PRAGMA synchronous = FULL']);
-  await migrateSchema(connection, version);
-  await installJournal(connection);
-  await installCatalogVersion(connection);
+/** Opens and migrates the file. If that fails, it is closed with its data unchanged. */
+async function openConnection(
+  fileName: string,
+  { clock, databaseFiles }: DatabaseDevices,
+): Promise<SqlConnection> {
+  const connection = await databaseFiles.open(fileName);
+  try {
+    await connection.query('PRAGMA busy_timeout = 5000');
+    const version = await readSchemaVersion(connection);
+    if (fileName === DATABASE_FILE_NAME && version > 0 && version < SCHEMA_VERSION) {
+      await createSnapshot(createSession(connection), databaseFiles, 'migration', clock.getTime());
+    }
+    await runStatements(connection, ['PRAGMA journal_mode = WAL', 'PRAGMA synchronous = FULL']);
+    await migrateSchema(connection, version);
+    await installJournal(connection);
+    await installCatalogVersion(connection);
+    return connection;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
 }
 
-export async function openDatabase(
-  connection: SqlConnection,
-  { clock, backgroundTasks }: DatabaseDevices,
-): Promise<Database> {
-  await backgroundTasks.runTask(() => prepareConnection(connection));
-
+export async function openDatabase(fileName: string, devices: DatabaseDevices): Promise<Database> {
+  const { clock, backgroundTasks } = devices;
+  const connection = await backgroundTasks.runTask(() => openConnection(fileName, devices));
   const session = createSession(connection);
   const enqueueTask = createTaskQueue();
   const listeners = new Set<(cause: ChangeCause) => void>();

@@ -26,13 +26,7 @@ export interface Runtime {
 }
 
 export async function openServices(devices: Devices): Promise<Services> {
-  const connection = await devices.databaseFiles.open(DATABASE_FILE_NAME);
-  try {
-    return createServices(await openDatabase(connection, devices), devices);
-  } catch (error) {
-    await connection.close();
-    throw error;
-  }
+  return createServices(await openDatabase(DATABASE_FILE_NAME, devices), devices);
 }
 
 export function createRuntime(devices: Devices): Runtime {

@@ -10,4 +10,12 @@ export interface SqlConnection {
 export interface DatabaseFiles {
   /** Opens the file, creating it if it does not exist. */
   open(fileName: string): Promise<SqlConnection>;
+  /** Returns the path by which SQL refers to the file. */
+  getPath(fileName: string): string;
+  listFiles(): Promise<string[]>;
+  /** Rejects if `targetName` exists. */
+  copyFile(sourceName: string, targetName: string): Promise<void>;
+  /** Rejects if `targetName` exists. */
+  moveFile(sourceName: string, targetName: string): Promise<void>;
+  deleteFile(fileName: string): Promise<void>;
 }

@@ -6,14 +6,24 @@ import { runQuery } from './wasmQuery';
 export interface MemoryDatabaseFiles extends DatabaseFiles {
   /** Runs before each statement. Throwing from it fails that statement. */
   beforeQuery?(sql: string): void;
+  /** Replaces a file's content, for example to corrupt it. */
+  writeFile(fileName: string, text: string): void;
 }
 
 /** Real SQLite files in the WebAssembly module's in-memory file system. They survive a reopen. */
 export function createMemoryDatabaseFiles(sqlite3: Sqlite3Static): MemoryDatabaseFiles {
-  const pathPrefix = `/${createId()}-`;
+  // The module exposes no directory operations, so this map is the directory.
+  const pathsByName = new Map<string, string>();
+
+  function getPath(fileName: string): string {
+    const path = pathsByName.get(fileName) ?? `/${createId()}`;
+    pathsByName.set(fileName, path);
+    return path;
+  }
+
   const databaseFiles: MemoryDatabaseFiles = {
     async open(fileName) {
-      const database = new sqlite3.oo1.DB(pathPrefix + fileName, 'c');
+      const database = new sqlite3.oo1.DB(getPath(fileName), 'c');
       return {
         async query(sql, params) {
           databaseFiles.beforeQuery?.(sql);
@@ -21,6 +31,31 @@ export function createMemoryDatabaseFiles(sqlite3: Sqlite3Static): MemoryDatabas
         },
         close: async () => database.close(),
       };
+    },
+    getPath,
+    listFiles: async () => [...pathsByName.keys()],
+    async copyFile(sourceName, targetName) {
+      const source = new sqlite3.oo1.DB(getPath(sourceName), 'w');
+      runQuery(sqlite3, source, 'VACUUM INTO ?', [getPath(targetName)]);
+      source.close();
+    },
+    async moveFile(sourceName, targetName) {
+      if (pathsByName.has(targetName)) {
+        throw new Error(`moveFile: targetName "${targetName}" already exists`);
+      }
+      pathsByName.set(targetName, getPath(sourceName));
+      pathsByName.delete(sourceName);
+    },
+    async deleteFile(fileName) {
+      pathsByName.delete(fileName);
+    },
+    writeFile(fileName, text) {
+      const [pointer, byteCount] = sqlite3.wasm.allocCString(text, true);
+      sqlite3.capi.sqlite3_js_posix_create_file(
+        getPath(fileName),
+        sqlite3.wasm.heap8u().slice(pointer, pointer + byteCount),
+      );
+      sqlite3.wasm.dealloc(pointer);
     },
   };
   return databaseFiles;

@@ -1,3 +1,4 @@
+import { BackupsScreen } from '../../screens/Backups/BackupsScreen';
 import { Stack } from '../stack';
 
-export const backupsScreens = <Stack.Group>{null}</Stack.Group>;
+export const backupsScreens = <Stack.Screen name="Backups" component={BackupsScreen} />;

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { MessageScreen } from '../../components/MessageScreen';
 import type { Runtime, StartupFailure } from '../../services/runtime';
+import { RecoveryOptions } from './RecoveryOptions';
 import { useStyles } from './StartupScreen.styles';
 
 const EXPLANATIONS = {
@@ -39,6 +40,7 @@ export function StartupScreen({
           {failure.detail}
         </AppText>
       </EmptyState>
+      {failure.reason === 'unreadable' && <RecoveryOptions onRecovered={runtime.start} />}
     </MessageScreen>
   );
 }

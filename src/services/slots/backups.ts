@@ -1,3 +1,4 @@
+import { startSnapshotWorker } from '../backups/snapshots';
 import type { Worker } from '../workers';
 
-export const backupsWorkers: Worker[] = [];
+export const backupsWorkers: Worker[] = [startSnapshotWorker];

@@ -1,1 +1,1 @@
-export type BackupsRoutes = {};
+export type BackupsRoutes = { Backups: undefined };

@@ -1,0 +1,171 @@
+import { sql } from 'drizzle-orm';
+import fc from 'fast-check';
+import { loadSampleData } from '../../dev/sampleData/loadSampleData';
+import { selectRecords } from '../../src/db/repositories/records';
+import { RECORD_KINDS } from '../../src/rules/records/serialization';
+import { WEEK_STARTS_ON } from '../../src/rules/settings';
+import { createBackupFile, openBackupFile } from '../../src/services/backups/backupFile';
+import { restoreBackup } from '../../src/services/backups/restore';
+import { deleteEntries, editEntry } from '../../src/services/entries';
+import { saveSetting } from '../../src/services/settings';
+import {
+  continueLastEntry,
+  pauseTimer,
+  resumeTimer,
+  startTimer,
+  stopTimer,
+} from '../../src/services/timer';
+import { undoChange } from '../../src/services/undo';
+import {
+  addActivity,
+  addEntry,
+  grantPro,
+  listEntries,
+  openTestServices,
+  runAtTime,
+} from '../harness/services';
+import { createPickedFile } from '../standIns/files';
+
+async function createBackupText(services) {
+  return (await createBackupFile(services)).chunks.join('');
+}
+
+async function restoreText(services, text) {
+  return restoreBackup(services, await openBackupFile(createPickedFile('backup.jsonl', text)));
+}
+
+/** Lists every record without `updatedAt`, which a restore renews. */
+function listAllRecords({ database }) {
+  const listKind = kind =>
+    database.read(async session =>
+      (await selectRecords(session, kind, sql`ORDER BY id`)).map(record => ({
+        ...record,
+        updatedAt: 0,
+      })),
+    );
+  return Promise.all(RECORD_KINDS.map(listKind));
+}
+
+async function getLatestEntryId(services) {
+  return (await listEntries(services)).at(-1).id;
+}
+
+const operationArbitrary = fc.oneof(
+  fc.constantFrom(stopTimer, pauseTimer, resumeTimer, continueLastEntry),
+  fc
+    .constantFrom('sample-reading', 'sample-meetings')
+    .map(id => services => startTimer(services, id)),
+  fc
+    .string({ unit: 'grapheme' })
+    .map(
+      text => async services =>
+        editEntry(services, await getLatestEntryId(services), { note: `"\\\n${text}` }),
+    ),
+  fc.constant(async services => deleteEntries(services, [await getLatestEntryId(services)])),
+  fc.nat(6).map(weekday => services => saveSetting(services, WEEK_STARTS_ON, weekday)),
+);
+
+test('a backup keeps every field of every record', async () => {
+  const stepsArbitrary = fc.array(fc.tuple(fc.nat(600_000), operationArbitrary), {
+    minLength: 5,
+    maxLength: 12,
+  });
+  await fc.assert(
+    fc.asyncProperty(stepsArbitrary, async steps => {
+      const [source, target] = [await openTestServices(), await openTestServices()];
+      await loadSampleData(source, 70);
+      for (const [delayMs, runOperation] of steps) {
+        source.devices.clock.advanceTime(delayMs);
+        await runOperation(source);
+      }
+
+      await restoreText(target, await createBackupText(source));
+
+      expect(await listAllRecords(target)).toEqual(await listAllRecords(source));
+    }),
+    { seed: 5, numRuns: 10 },
+  );
+});
+
+describe('with one entry', () => {
+  let services;
+  let activityId;
+
+  beforeEach(async () => {
+    services = await openTestServices('14:00');
+    activityId = await addActivity(services, 'Reading');
+    await addEntry(services, activityId, '09:00', '10:00');
+  });
+
+  test('the entitlement is not in a backup', async () => {
+    await grantPro(services);
+
+    expect(await createBackupText(services)).not.toContain('lifetime');
+  });
+
+  test('a running entry in the backup replaces the local one', async () => {
+    await startTimer(services, activityId);
+    const text = await createBackupText(services);
+    const expectedIds = (await listEntries(services)).map(entry => entry.id);
+    await runAtTime(services, '15:00', startTimer, await addActivity(services, 'Writing'));
+
+    await restoreText(services, text);
+
+    expect(await listEntries(services)).toMatchObject([
+      { id: expectedIds[0] },
+      { id: expectedIds[1], end: null },
+    ]);
+  });
+
+  test('a restore can be undone', async () => {
+    const text = await createBackupText(services);
+    await startTimer(services, activityId);
+    const expectedRecords = await listAllRecords(services);
+
+    await undoChange(services, (await restoreText(services, text)).changeId);
+
+    expect(await listAllRecords(services)).toEqual(expectedRecords);
+  });
+
+  test('CRLF line ends and blank lines are accepted', async () => {
+    const target = await openTestServices();
+
+    await restoreText(target, (await createBackupText(services)).replaceAll('\n', '\r\n\r\n'));
+
+    expect(await listEntries(target)).toHaveLength(1);
+  });
+
+  test.each([
+    [
+      'a missing last line',
+      text => text.replace(/.*\n$/, ''),
+      'should hold 2 records, but holds 1',
+    ],
+    ['a truncated line', text => text.slice(0, -20), 'Line 3 can’t be read'],
+    [
+      'an end before the start',
+      text => text.replace('T10:00', 'T08:00'),
+      'Line 3 holds an invalid entry',
+    ],
+    ['a newer version', text => text.replace('"version":1', '"version":2'), 'newer version'],
+    ['no content', () => '', 'isn’t a Daystripe backup'],
+  ])(
+    'a backup with %s is refused and changes nothing',
+    async (_name, corruptText, expectedMessage) => {
+      const text = corruptText(await createBackupText(services));
+      await startTimer(services, activityId);
+      const expectedRecords = await listAllRecords(services);
+
+      await expect(restoreText(services, text)).rejects.toThrow(expectedMessage);
+
+      expect(await listAllRecords(services)).toEqual(expectedRecords);
+    },
+  );
+});
+
+test('an oversized file is refused before it is read', async () => {
+  const file = { name: 'large.jsonl', size: 250_000_001, readText: jest.fn() };
+
+  await expect(openBackupFile(file)).rejects.toThrow('250 MB');
+  expect(file.readText).not.toHaveBeenCalled();
+});
