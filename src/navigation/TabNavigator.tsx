@@ -1,5 +1,7 @@
 import {
+  BottomTabBar,
   createBottomTabNavigator,
+  type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
@@ -9,8 +11,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { SyncBanner } from '../components/SyncBanner';
 import { useTheme } from '../hooks/useTheme';
 import { GoalsScreen } from '../screens/Goals/GoalsScreen';
 import { InsightsScreen } from '../screens/Insights/InsightsScreen';
@@ -30,12 +34,28 @@ function renderTabLayout({ children }: { children: ReactNode }) {
   return <ErrorBoundary>{children}</ErrorBoundary>;
 }
 
+function TabBar(props: BottomTabBarProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.barCard}>
+      <SyncBanner />
+      <BottomTabBar {...props} />
+    </View>
+  );
+}
+
+// The navigator calls `tabBar` as a plain function, so it cannot use hooks itself.
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
 export function TabNavigator() {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      tabBar={renderTabBar}
       screenLayout={renderTabLayout}
       screenOptions={{
         headerShown: false,

@@ -3,9 +3,12 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import { entitlementSlice } from './slices/entitlementSlice';
 import { noticesSlice } from './slices/noticesSlice';
 import { revisionSlice } from './slices/revisionSlice';
+import { syncSlice } from './slices/syncSlice';
 
 export function createAppStore() {
-  return configureStore({ reducer: combineSlices(revisionSlice, entitlementSlice, noticesSlice) });
+  return configureStore({
+    reducer: combineSlices(revisionSlice, entitlementSlice, noticesSlice, syncSlice),
+  });
 }
 
 type AppStore = ReturnType<typeof createAppStore>;

@@ -13,8 +13,7 @@ declare module './records' {
 }
 
 /** The pauses that last until the user agrees to upload. */
-export const CONSENT_REASONS = ['accountChanged', 'dataPurged'] as const;
-export type ConsentReason = (typeof CONSENT_REASONS)[number];
+export type ConsentReason = 'accountChanged' | 'dataPurged';
 
 export type PauseReason =
   | ConsentReason

@@ -1,3 +1,5 @@
+import { createCloudStandIns } from '../standIns/cloud';
+
 export function createSyncStandIns(_clock: { getTime(): number }) {
-  return {};
+  return createCloudStandIns();
 }

@@ -1,10 +1,11 @@
 // The sync state of the rows in the record tables.
 import { getTableName, sql } from 'drizzle-orm';
-import { RECORD_KINDS } from '../../rules/records/serialization';
+import { RECORD_KINDS, type StoredRecord } from '../../rules/records/serialization';
 import type { RecordKind } from '../../types/records';
 import { RECORD_TABLES } from '../recordTables';
 import { IS_RUNNING } from '../routines/timer';
 import { isPendingUpload } from '../schema/recordColumns';
+import { settings } from '../schema/settings';
 import { isOneOf, selectJson, type Session } from '../session';
 import { selectRecords } from './records';
 
@@ -75,13 +76,30 @@ export function listPendingRecords(
   );
 }
 
-export async function findPendingRunningEntry(session: Session) {
-  const [entry] = await selectRecords(
+/** Lists the running entry, if it is pending and its id follows `afterId`. */
+export function listPendingRunningEntries(session: Session, afterId: string) {
+  return selectRecords(
     session,
     'entry',
-    sql`INDEXED BY entries_single_running WHERE ${sql.raw(IS_RUNNING)} AND ${matchPendingRows('entry')}`,
+    sql`INDEXED BY entries_single_running
+      WHERE ${sql.raw(IS_RUNNING)} AND ${matchPendingRows('entry')} AND id > ${afterId}`,
   );
-  return entry ?? null;
+}
+
+/** Unlike `upsertRecords`, this keeps the JSON encoding of a `value` that is a string or boolean. */
+export async function upsertSettings(session: Session, records: StoredRecord<'setting'>[]) {
+  for (const record of records) {
+    await session
+      .insert(settings)
+      .values(record)
+      .onConflictDoUpdate({ target: settings.id, set: record });
+  }
+}
+
+export async function markRecordsUnsent(session: Session, kind: RecordKind, ids: string[]) {
+  await session.run(
+    sql`UPDATE ${RECORD_TABLES[kind]} SET unsent = 1 WHERE ${isOneOf(sql`id`, ids)}`,
+  );
 }
 
 /** Stores the tags. A row stays unsent unless it is still at `syncedUpdatedAt`. */

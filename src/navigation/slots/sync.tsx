@@ -1,3 +1,4 @@
+import { useSyncStatus } from '../../hooks/startup/useSyncStatus';
 import { SyncConflictsScreen } from '../../screens/Sync/SyncConflictsScreen';
 import { Stack } from '../stack';
 
@@ -5,5 +6,6 @@ export const syncScreens = <Stack.Screen name="SyncConflicts" component={SyncCon
 
 /** Rendered once inside the navigation container. Calls this feature's start-up hooks. */
 export function SyncStartup() {
+  useSyncStatus();
   return null;
 }

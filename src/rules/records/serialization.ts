@@ -35,11 +35,16 @@ export type StoredRecord<Kind extends RecordKind> = RecordsByKind[Kind] & {
 export type ParseResult<Kind extends RecordKind> =
   { success: true; record: StoredRecord<Kind> } | { success: false; reason: string };
 
+export function splitUnknownFields<Kind extends RecordKind>(record: StoredRecord<Kind>) {
+  const { unknownFields, ...fields } = record;
+  return { unknownFields, fields };
+}
+
 export function serializeRecord<Kind extends RecordKind>(
   kind: Kind,
   record: StoredRecord<Kind>,
 ): Record<string, unknown> {
-  const { unknownFields, ...fields } = record;
+  const { unknownFields, fields } = splitUnknownFields(record);
   return {
     ...unknownFields,
     ...fields,

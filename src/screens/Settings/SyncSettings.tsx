@@ -1,3 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Cloud from 'lucide-react-native/icons/cloud';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Copy from 'lucide-react-native/icons/copy';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ListRow, ListSection, SwitchRow } from '../../components/ListSection';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { PAUSE_MESSAGES } from '../../constants/syncMessages';
+import { useErrorReporter } from '../../hooks/useAction';
+import { useNow } from '../../hooks/useNow';
+import { useQuery } from '../../hooks/useQuery';
+import { useServices } from '../../hooks/useServices';
+import { useAppSelector } from '../../redux/store';
+import { formatTimeRelativeTo } from '../../rules/format';
+import { formatCount } from '../../rules/text';
+import { listEntryConflicts } from '../../services/sync/conflicts';
+import {
+  confirmUpload,
+  loadSyncSummary,
+  setSyncEnabled,
+  type SyncSummary,
+} from '../../services/sync/controls';
+import type { PauseReason, SyncProgress, SyncStatus } from '../../types/sync';
+import { styles } from './SyncSettings.styles';
+
+function PauseNotice({ reason }: { reason: PauseReason }) {
+  const services = useServices();
+  const reportError = useErrorReporter();
+  const { explanation, consentLabel } = PAUSE_MESSAGES[reason];
+  if (!consentLabel) {
+    return <Notice message={explanation} />;
+  }
+  return (
+    <Notice
+      tone="warning"
+      message={explanation}
+      action={{ label: consentLabel, onPress: () => confirmUpload(services).catch(reportError) }}
+    />
+  );
+}
+
+function TransferProgress({ progress }: { progress: SyncProgress }) {
+  if (progress.direction === 'download') {
+    return (
+      <AppText variant="caption" color="muted" tabular>
+        Downloaded {formatCount(progress.recordCount, 'change')} so far
+      </AppText>
+    );
+  }
+  return (
+    <>
+      <ProgressBar label="Upload progress" fraction={progress.recordCount / progress.totalCount} />
+      <AppText variant="caption" color="muted" tabular>
+        Uploaded {progress.recordCount.toLocaleString()} of{' '}
+        {formatCount(progress.totalCount, 'change')}
+      </AppText>
+    </>
+  );
+}
+
+function ConflictsRow() {
+  const navigation = useNavigation();
+  const { data: conflicts = [] } = useQuery(listEntryConflicts);
+  if (conflicts.length === 0) {
+    return null;
+  }
+  return (
+    <ListRow
+      title="Sync conflicts"
+      icon={Copy}
+      value={conflicts.length.toLocaleString()}
+      onPress={() => navigation.navigate('SyncConflicts')}
+    />
+  );
+}
+
 export function SyncSettings() {
-  return null;
+  const services = useServices();
+  const reportError = useErrorReporter();
+  const now = useNow(null);
+  const status = useAppSelector(state => state.sync);
+  // An upload announces no change, so `status` is an argument only to rerun the query.
+  const { data: summary } = useQuery<[SyncStatus], SyncSummary>(loadSyncSummary, status);
+  if (!summary) {
+    return null;
+  }
+
+  const { isEnabled, lastSyncedAt, pendingCount, quarantinedCount } = summary;
+  return (
+    <ListSection
+      title="iCloud"
+      footnote="Keeps your iPhones up to date through your own private iCloud. Entries from Health stay on this iPhone."
+    >
+      <SwitchRow
+        title="Sync with iCloud"
+        icon={Cloud}
+        value={isEnabled}
+        onChange={value => setSyncEnabled(services, value).catch(reportError)}
+      />
+      <ListRow
+        title="Last sync"
+        icon={Clock}
+        value={lastSyncedAt === null ? 'Never' : formatTimeRelativeTo(lastSyncedAt, now)}
+      />
+      <ListRow
+        title="Waiting to sync"
+        icon={CloudUpload}
+        value={pendingCount === 0 ? 'Nothing' : formatCount(pendingCount, 'change')}
+      />
+      <ConflictsRow />
+      <View style={styles.footer}>
+        {status.pauseReason && <PauseNotice reason={status.pauseReason} />}
+        {quarantinedCount > 0 && (
+          <Notice
+            message={`Daystripe has set aside ${formatCount(quarantinedCount, 'item')} from iCloud that it can’t read. Updating the app may help.`}
+          />
+        )}
+        {status.progress && <TransferProgress progress={status.progress} />}
+        {isEnabled && (
+          <Button
+            label={status.isSyncing ? 'Syncing…' : 'Sync now'}
+            variant="secondary"
+            icon={RefreshCw}
+            isBusy={status.isSyncing}
+            onPress={services.sync.requestSync}
+          />
+        )}
+      </View>
+    </ListSection>
+  );
 }

@@ -1,3 +1,4 @@
+import { startSyncWorker } from '../sync/controls';
 import type { Worker } from '../workers';
 
-export const syncWorkers: Worker[] = [];
+export const syncWorkers: Worker[] = [startSyncWorker];

@@ -1,3 +1,8 @@
-export interface SyncDevices {}
+import type { CloudTransport, Connectivity } from '../cloud';
+
+export interface SyncDevices {
+  cloud: CloudTransport;
+  connectivity: Connectivity;
+}
 
 export type SyncRoutes = { SyncConflicts: undefined };
