@@ -14,3 +14,10 @@ export const places = sqliteTable(
   },
   table => [createUnsentIndex('places', table.id)],
 );
+
+/** This phone's current visit to each place. Only the first arrival of a visit starts a timer. */
+export const placeVisits = sqliteTable('place_visits', {
+  placeId: text('place_id').primaryKey(),
+  arrivedAt: integer('arrived_at').notNull(),
+  leftAt: integer('left_at'),
+});
