@@ -1,1 +1,3 @@
-export const automationTestViews = {};
+import { PlaceMap, Slider } from '../harness/placeViews';
+
+export const automationTestViews = { PlaceMap, Slider };

@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 import type { Place } from '../../types/places';
-import { baseFields, idSchema, nonNegativeIntegerSchema, type RecordCodec } from './fields';
+import { coordinateSchema, radiusSchema } from '../placeDraft';
+import { baseFields, idSchema, type RecordCodec } from './fields';
 
 export const placeCodec: RecordCodec<Place> = {
   schema: v.object({
     ...baseFields,
+    ...coordinateSchema.entries,
     name: v.string(),
-    lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-    lng: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
-    radiusM: nonNegativeIntegerSchema,
+    radiusM: radiusSchema,
     activityId: idSchema,
     stopOnLeave: v.boolean(),
   }),

@@ -1,3 +1,4 @@
+import { startRegionWorker } from '../regionWorker';
 import type { Worker } from '../workers';
 
-export const automationWorkers: Worker[] = [];
+export const automationWorkers: Worker[] = [startRegionWorker];

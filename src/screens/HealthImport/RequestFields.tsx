@@ -1,0 +1,68 @@
+import { useController, type Control } from 'react-hook-form';
+import { ActivitySelect } from '../../components/ActivitySelect';
+import { DateRangeFields } from '../../components/DateRangeFields';
+import { FormField } from '../../components/FormField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { listUnarchivedActivities, type Catalog } from '../../rules/catalog';
+import { getRecentDays, type HealthRequest } from '../../rules/health/request';
+
+const RANGE_PRESETS = [
+  { label: '7 days', value: 7 },
+  { label: '30 days', value: 30 },
+  { label: '1 year', value: 365 },
+];
+
+interface RequestFieldsProps {
+  control: Control<HealthRequest>;
+  catalog: Catalog;
+  now: number;
+}
+
+export function RequestFields({ control, catalog, now }: RequestFieldsProps) {
+  const activities = listUnarchivedActivities(catalog);
+  const sleep = useController({ control, name: 'sleepActivityId' });
+  // Choosing either activity clears the error that the sleep field shows.
+  const workouts = useController({
+    control,
+    name: 'workoutActivityId',
+    rules: { deps: 'sleepActivityId' },
+  });
+  const range = useController({ control, name: 'range' });
+  const selectedPreset = RANGE_PRESETS.find(preset => {
+    const { start, end } = getRecentDays(preset.value, now);
+    return start === range.field.value.start && end === range.field.value.end;
+  });
+  const activityFields = [
+    { label: 'Log sleep as', ...sleep },
+    { label: 'Log workouts as', ...workouts },
+  ];
+
+  return (
+    <>
+      {activityFields.map(({ label, field, fieldState }) => (
+        <FormField key={label} label={label} error={fieldState.error?.message}>
+          <ActivitySelect
+            label={label}
+            activities={activities}
+            isOptional
+            value={field.value}
+            onChange={field.onChange}
+          />
+        </FormField>
+      ))}
+      <FormField
+        label="Dates"
+        error={range.fieldState.error?.message}
+        hint="A night belongs to the day you woke up."
+      >
+        <SegmentedControl
+          label="Recent dates"
+          options={RANGE_PRESETS}
+          value={selectedPreset?.value}
+          onChange={dayCount => range.field.onChange(getRecentDays(dayCount, now))}
+        />
+        <DateRangeFields value={range.field.value} onChange={range.field.onChange} />
+      </FormField>
+    </>
+  );
+}
