@@ -134,6 +134,12 @@ CREATE TABLE `invoices` (
 );
 --> statement-breakpoint
 CREATE INDEX `invoices_unsent` ON `invoices` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE TABLE `place_visits` (
+	`place_id` text PRIMARY KEY NOT NULL,
+	`arrived_at` integer NOT NULL,
+	`left_at` integer
+);
+--> statement-breakpoint
 CREATE TABLE `places` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
