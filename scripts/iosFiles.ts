@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 
-const TARGET_DIRECTORIES = ['ios/Daystripe', 'ios/Shared'];
+const TARGET_DIRECTORIES = ['ios/Daystripe', 'ios/DaystripeWidget', 'ios/Shared'];
 
 /** Lists the paths in the directories that Xcode builds, relative to the repository root. */
 export function listTargetFiles(directories = TARGET_DIRECTORIES): string[] {
