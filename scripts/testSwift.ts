@@ -4,13 +4,13 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { sql } from 'drizzle-orm';
 import { DATABASE_FILE_NAME } from '../src/constants/database';
-import { openDatabase, type Database } from '../src/db/database';
+import type { Database } from '../src/db/database';
 import { putSetting } from '../src/db/repositories/settings';
 import { PINNED_ACTIVITY_IDS } from '../src/rules/settings';
 import { createCatalogPublisher } from '../src/services/extensions/catalogPublisher';
+import { openServices } from '../src/services/runtime';
 import timerCases from '../test/cases/timer.json';
-import { immediateBackgroundTasks } from '../test/standIns/backgroundTasks';
-import { runQuery } from '../test/standIns/wasmQuery';
+import { createStandInDevices } from '../test/standIns/devices';
 import { listTargetFiles } from './iosFiles';
 
 const FIXTURE_DIRECTORY = 'build/swift';
@@ -19,20 +19,16 @@ const PACKAGE_PATH = 'ios/DaystripeCore';
 async function writeFixture(name: string, seedDatabase?: (database: Database) => Promise<void>) {
   const { default: initializeSqlite } = await import('@sqlite.org/sqlite-wasm');
   const sqlite3 = await initializeSqlite();
-  const file = new sqlite3.oo1.DB();
-  const database = await openDatabase(
-    {
-      query: async (statement, params) => runQuery(sqlite3, file, statement, params),
-      close: async () => file.close(),
-    },
-    { clock: { getTime: Date.now }, backgroundTasks: immediateBackgroundTasks },
-  );
+  const devices = createStandInDevices(sqlite3, Date.now());
+  const { database } = await openServices(devices);
   await seedDatabase?.(database);
+  await database.close();
 
+  const file = new sqlite3.oo1.DB(devices.databaseFiles.getPath(DATABASE_FILE_NAME));
   const directory = `${FIXTURE_DIRECTORY}/${name}`;
   mkdirSync(directory, { recursive: true });
   writeFileSync(`${directory}/${DATABASE_FILE_NAME}`, sqlite3.capi.sqlite3_js_db_export(file));
-  await database.close();
+  file.close();
 }
 
 async function seedActivities(database: Database) {
