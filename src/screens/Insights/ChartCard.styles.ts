@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+  card: { paddingHorizontal: 15 },
+  // Keeps the full touch target without making the title row taller.
+  action: { marginVertical: -12 },
+});
