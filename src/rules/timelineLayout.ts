@@ -4,10 +4,12 @@ import type { Interval } from '../types/time';
 import { floorToSecond } from './calendar';
 import { groupBy } from './collections';
 import { getSegments, isTicking } from './entryTiming';
+import { findGaps } from './gaps';
 import { clipIntervals, subtractIntervals, sumLengths } from './intervals';
 
 export const HOUR_HEIGHT = 72;
 export const MIN_BLOCK_HEIGHT = 44;
+export const MIN_GAP_HEIGHT = 24;
 
 export interface TimelineBlock extends Interval {
   entry: Entry;
@@ -18,6 +20,7 @@ export interface TimelineBlock extends Interval {
 
 export interface TimelineLayout {
   blocks: TimelineBlock[];
+  gaps: Interval[];
   /** Maps an instant of the day to its vertical offset in points. */
   getOffset(instant: number): number;
 }
@@ -81,12 +84,20 @@ function assignColumns(blocks: TimelineBlock[]) {
   }
 }
 
-/** The scale is linear, but stretches where a block's first segment could not hold its label. */
-function buildScale(blocks: TimelineBlock[], day: Interval): (instant: number) => number {
+/** The scale is linear, but stretches so that each label fits and each gap can be tapped. */
+function buildScale(
+  blocks: TimelineBlock[],
+  gaps: Interval[],
+  day: Interval,
+): (instant: number) => number {
   const labelSegments = blocks.flatMap(block => block.segments.slice(0, 1));
-  const segmentsByEnd = groupBy(labelSegments, segment => segment.end);
+  const constraints = [
+    ...labelSegments.map(({ start, end }) => ({ start, end, minHeight: MIN_BLOCK_HEIGHT })),
+    ...gaps.map(({ start, end }) => ({ start, end, minHeight: MIN_GAP_HEIGHT })),
+  ];
+  const constraintsByEnd = groupBy(constraints, constraint => constraint.end);
   const instants = [
-    ...new Set([day, ...labelSegments].flatMap(({ start, end }) => [start, end])),
+    ...new Set([day, ...constraints].flatMap(({ start, end }) => [start, end])),
   ].sort((a, b) => a - b);
 
   const offsets = new Map([[day.start, 0]]);
@@ -94,8 +105,8 @@ function buildScale(blocks: TimelineBlock[], day: Interval): (instant: number) =
   let start = day.start;
   let top = 0;
   for (const end of instants.slice(1)) {
-    const minimums = (segmentsByEnd.get(end) ?? []).map(
-      segment => (offsets.get(segment.start) ?? 0) + MIN_BLOCK_HEIGHT,
+    const minimums = (constraintsByEnd.get(end) ?? []).map(
+      constraint => (offsets.get(constraint.start) ?? 0) + constraint.minHeight,
     );
     const bottom = Math.max(top + ((end - start) / HOUR_MS) * HOUR_HEIGHT, ...minimums);
     offsets.set(end, bottom);
@@ -120,5 +131,6 @@ export function computeTimelineLayout(
 ): TimelineLayout {
   const blocks = buildBlocks(entries, day, now);
   assignColumns(blocks);
-  return { blocks, getOffset: buildScale(blocks, day) };
+  const gaps = findGaps(day, blocks, now);
+  return { blocks, gaps, getOffset: buildScale(blocks, gaps, day) };
 }

@@ -1,13 +1,17 @@
-import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { NEIGHBOR_WINDOW_MS } from '../../constants/repair';
+import { MINUTE_MS } from '../../constants/time';
 import { getUtcOffset } from '../../rules/calendar';
 import type { Entry, EntryTiming } from '../../types/records';
 import type { Interval } from '../../types/time';
 import { entries, SPAN_LIMITS } from '../schema/entries';
-import { isLive, isOneOf, type Session } from '../session';
+import { isLive, isOneOf, selectJson, type Session } from '../session';
+import { callProcedure } from './procedures';
 import { selectRecords, type NewRecord } from './records';
 
 export type EntryChanges = Partial<NewRecord<'entry'>>;
 
+const RECENT_DURATION_COUNT = 30;
 const SPAN_LIMIT_ROWS = sql.raw(`json_each('${JSON.stringify(SPAN_LIMITS)}')`);
 
 /**
@@ -26,6 +30,45 @@ export function listEntriesInRange(session: Session, { start, end }: Interval): 
     session,
     'entry',
     sql`WHERE rowid IN (SELECT entries.rowid FROM ${buildEntriesInRange(start, end)}) ORDER BY start_at, id`,
+  );
+}
+
+/** Lists the entries within `NEIGHBOR_WINDOW_MS` of an interval, by start. */
+export function listEntriesAround(session: Session, { start, end }: Interval): Promise<Entry[]> {
+  return listEntriesInRange(session, {
+    start: start - NEIGHBOR_WINDOW_MS,
+    end: end + NEIGHBOR_WINDOW_MS,
+  });
+}
+
+export function selectEntryIds(session: Session, condition: SQL): Promise<string[]> {
+  return selectJson(session, sql`SELECT json_group_array(id) FROM entries WHERE ${condition}`);
+}
+
+export function listEntryIdsOf(session: Session, activityId: string): Promise<string[]> {
+  return selectEntryIds(session, sql`deleted = 0 AND activity_id = ${activityId}`);
+}
+
+/** Divides the live entries among `entryIds` by whether they are on an invoice. */
+export async function partitionByInvoice(session: Session, entryIds: readonly string[]) {
+  const isListed = sql`deleted = 0 AND ${isOneOf(entries.id, entryIds)}`;
+  return {
+    invoicedIds: await selectEntryIds(session, sql`${isListed} AND invoice_id IS NOT NULL`),
+    uninvoicedIds: await selectEntryIds(session, sql`${isListed} AND invoice_id IS NULL`),
+  };
+}
+
+/** Lists the durations of the activity's other recent entries, omitting those under a minute. */
+export function listRecentDurations(
+  session: Session,
+  { id, activityId }: Pick<Entry, 'id' | 'activityId'>,
+): Promise<number[]> {
+  return selectJson(
+    session,
+    sql`SELECT json_group_array(duration_ms) FROM (
+      SELECT end_at - start_at - paused_ms AS duration_ms FROM entries
+      WHERE deleted = 0 AND activity_id = ${activityId} AND id <> ${id} AND duration_ms >= ${MINUTE_MS}
+      ORDER BY start_at DESC LIMIT ${RECENT_DURATION_COUNT})`,
   );
 }
 
@@ -64,11 +107,37 @@ export async function updateEntry(session: Session, entryId: string, changes: En
   await session.update(entries).set(changes).where(eq(entries.id, entryId));
 }
 
+/** Updates entries by id, deleted ones included. */
+export async function updateEntries(
+  session: Session,
+  entryIds: readonly string[],
+  changes: EntryChanges,
+) {
+  await session.update(entries).set(changes).where(isOneOf(entries.id, entryIds));
+}
+
+/** An entry that already belongs to the target activity keeps its rate. */
+export async function reassignEntries(
+  session: Session,
+  entryIds: readonly string[],
+  target: Pick<Entry, 'activityId' | 'rateCentsSnapshot'>,
+) {
+  await session
+    .update(entries)
+    .set(target)
+    .where(and(isOneOf(entries.id, entryIds), ne(entries.activityId, target.activityId)));
+}
+
+/** A running entry is stopped first, so that restoring it later adds no time. */
 export async function softDeleteEntries(
   session: Session,
   entryIds: readonly string[],
   now: number,
 ) {
+  const running = await findRunningEntry(session);
+  if (running && entryIds.includes(running.id)) {
+    await callProcedure(session, 'timer_stop', { now, utc_offset: getUtcOffset(now) });
+  }
   await session
     .update(entries)
     .set({ deleted: true, deletedAt: now })

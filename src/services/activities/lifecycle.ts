@@ -1,6 +1,12 @@
-import { DELETED_ACTIVITY_ID } from '../../constants/database';
 import { getCatalog, updateActivities } from '../../db/repositories/catalog';
-import { countEntriesOf, findRunningEntry, updateEntriesOf } from '../../db/repositories/entries';
+import {
+  countEntriesOf,
+  findRunningEntry,
+  listEntryIdsOf,
+  partitionByInvoice,
+  softDeleteEntries,
+} from '../../db/repositories/entries';
+import { keepEntries } from '../../db/repositories/keptEntries';
 import {
   deactivateGoalsOf,
   deleteGoalsOf,
@@ -49,7 +55,10 @@ export function countActivityEntries({ database }: Services, activityId: string)
   return database.read(session => countEntriesOf(session, [activityId]));
 }
 
-/** Subcategories become top-level activities, with the group and rate that they inherited. */
+/**
+ * Subcategories become top-level activities, with the group and rate that they inherited. Invoiced
+ * entries are kept under either `entryPolicy`.
+ */
 export function deleteActivity(
   { database }: Services,
   activityId: string,
@@ -68,12 +77,13 @@ export function deleteActivity(
         hourlyRateCents: child.hourlyRateCents ?? activity.hourlyRateCents,
       });
     }
-    const deletion = { deleted: true, deletedAt: now };
-    await updateEntriesOf(
-      session,
-      [activityId],
-      entryPolicy === 'keepEntries' ? { activityId: DELETED_ACTIVITY_ID } : deletion,
-    );
-    await updateActivities(session, [activityId], deletion);
+    if (entryPolicy === 'deleteEntries') {
+      const entryIds = await listEntryIdsOf(session, activityId);
+      const { uninvoicedIds } = await partitionByInvoice(session, entryIds);
+      await softDeleteEntries(session, uninvoicedIds, now);
+    }
+    const keptIds = await listEntryIdsOf(session, activityId);
+    await keepEntries(session, now, { id: activityId, deletedAt: now }, keptIds);
+    await updateActivities(session, [activityId], { deleted: true, deletedAt: now });
   });
 }
