@@ -1,5 +1,8 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
 import type { CatalogActivity } from '../rules/catalog';
 import { getDuration } from '../rules/entryTiming';
 import { formatDuration, formatTimeRange } from '../rules/format';
@@ -10,6 +13,20 @@ import { Card } from './Card';
 import { styles } from './EntryCard.styles';
 import { EntryDuration, EntryEarnings } from './EntryDuration';
 import { layout } from './layout.styles';
+import { Touchable } from './Touchable';
+
+function SelectionMark({ isSelected }: { isSelected: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.selectionMark}>
+      {isSelected ? (
+        <CircleCheck size={26} color={colors.link} />
+      ) : (
+        <Circle size={26} color={colors.muted} strokeWidth={1.5} />
+      )}
+    </View>
+  );
+}
 
 interface EntryCardProps {
   entry: Entry;
@@ -18,6 +35,10 @@ interface EntryCardProps {
   /** Earnings are shown only with a currency. */
   currency?: string;
   leading?: ReactNode;
+  /** A control at the end of the card. Do not combine it with `onPress`. */
+  trailing?: ReactNode;
+  /** If defined, the card is a checkbox that `onPress` toggles. */
+  isSelected?: boolean;
   onPress?(): void;
 }
 
@@ -26,21 +47,16 @@ export function EntryCard({
   activity,
   timeText = formatTimeRange(entry),
   currency,
-  leading,
+  leading = <ActivityIcon activity={activity} size={40} />,
+  trailing,
+  isSelected,
   onPress,
 }: EntryCardProps) {
   const durationText =
     entry.end === null ? 'running' : formatDuration(getDuration(entry, entry.end));
-  return (
-    <Card
-      edgeColor={activity.color}
-      accessibilityLabel={[activity.path, timeText, durationText, entry.note]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={onPress}
-      style={[layout.row, styles.card]}
-    >
-      {leading ?? <ActivityIcon activity={activity} size={40} />}
+  const card = (
+    <Card edgeColor={activity.color} style={[layout.row, styles.card]}>
+      {isSelected === undefined ? leading : <SelectionMark isSelected={isSelected} />}
       <View style={layout.fill}>
         <AppText variant="cardTitle" numberOfLines={2}>
           {activity.path}
@@ -64,6 +80,20 @@ export function EntryCard({
           </AppText>
         )}
       </View>
+      {trailing}
     </Card>
+  );
+  if (!onPress) {
+    return card;
+  }
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      aria-label={[activity.path, timeText, durationText, entry.note].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+    >
+      {card}
+    </Touchable>
   );
 }

@@ -1,8 +1,17 @@
+import { ForgottenTimerPrompt } from '../../screens/Repair/ForgottenTimerPrompt';
+import { RecentlyDeletedScreen } from '../../screens/Repair/RecentlyDeletedScreen';
+import { ReviewScreen } from '../../screens/Repair/ReviewScreen';
+import { SearchScreen } from '../../screens/Repair/SearchScreen';
 import { Stack } from '../stack';
 
-export const repairScreens = <Stack.Group>{null}</Stack.Group>;
+export const repairScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Search" component={SearchScreen} />
+    <Stack.Screen name="Review" component={ReviewScreen} />
+    <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+  </Stack.Group>
+);
 
-/** Rendered once inside the navigation container. Calls this feature's start-up hooks. */
 export function RepairStartup() {
-  return null;
+  return <ForgottenTimerPrompt />;
 }

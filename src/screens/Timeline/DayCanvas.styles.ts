@@ -4,11 +4,13 @@ import { defineStyles } from '../../hooks/useTheme';
 
 const LABEL_WIDTH = 46;
 const LABEL_HEIGHT = 16;
+export const BLOCK_INSET = LABEL_WIDTH + 2;
+export const CANVAS_PADDING_TOP = 24;
 
 export const useStyles = defineStyles(colors => ({
   content: {
     paddingHorizontal: SPACING.screen,
-    paddingTop: 24,
+    paddingTop: CANVAS_PADDING_TOP,
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
   hour: {
@@ -22,7 +24,14 @@ export const useStyles = defineStyles(colors => ({
   },
   hourLabel: { width: LABEL_WIDTH - 2 },
   hourLine: { flex: 1, height: 1, backgroundColor: colors.border },
-  blocks: { position: 'absolute', top: 0, bottom: 0, left: LABEL_WIDTH + 2, right: -1 },
+  blocks: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: BLOCK_INSET,
+    right: -1,
+    pointerEvents: 'box-none',
+  },
   nowLine: {
     position: 'absolute',
     left: LABEL_WIDTH - 2,

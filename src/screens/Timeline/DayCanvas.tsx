@@ -1,27 +1,33 @@
-import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
+import { Animated, View, type ScrollView } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { MINUTE_MS, SECOND_MS } from '../../constants/time';
-import { useNow } from '../../hooks/useNow';
+import { SECOND_MS } from '../../constants/time';
 import { floorToSecond, splitIntoHours } from '../../rules/calendar';
 import { getActivity } from '../../rules/catalog';
 import { formatHour } from '../../rules/format';
-import { containsInstant } from '../../rules/intervals';
-import { computeTimelineLayout, HOUR_HEIGHT } from '../../rules/timelineLayout';
-import type { TimelineDay } from '../../services/timeline';
+import { HOUR_HEIGHT } from '../../rules/timelineLayout';
 import { useStyles } from './DayCanvas.styles';
 import { EntryBlock } from './EntryBlock';
+import { GapArea } from './GapButtons';
+import { useDayLayout, type DayViewProps } from './useDayLayout';
 
 /** How much of the time before the now line is visible when today opens. */
 const RECENT_PAST_HEIGHT = 5.5 * HOUR_HEIGHT;
 
-export function DayCanvas({ day: { bounds, entries, catalog, loadedAt } }: { day: TimelineDay }) {
+export function DayCanvas({ day, onGapPress }: DayViewProps) {
+  const { bounds, catalog } = day;
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
-  const isToday = containsInstant(bounds, loadedAt);
-  const now = useNow(isToday ? MINUTE_MS : null);
-  const { blocks, getOffset } = computeTimelineLayout(entries, bounds, now);
+  const { isToday, now, blocks, gaps, getOffset } = useDayLayout(day);
+  const [scrollOffset] = useState(() => new Animated.Value(0));
+  const handleScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
+        useNativeDriver: true,
+      }),
+    [scrollOffset],
+  );
 
   function scrollToInitialOffset() {
     if (!hasScrolled.current) {
@@ -35,8 +41,10 @@ export function DayCanvas({ day: { bounds, entries, catalog, loadedAt } }: { day
   }
 
   return (
-    <ScrollView
+    <Animated.ScrollView
       ref={scrollRef}
+      onScroll={handleScroll}
+      scrollEventThrottle={1}
       onContentSizeChange={scrollToInitialOffset}
       contentContainerStyle={styles.content}
     >
@@ -55,6 +63,9 @@ export function DayCanvas({ day: { bounds, entries, catalog, loadedAt } }: { day
             <View style={styles.hourLine} />
           </View>
         ))}
+        {gaps.map(gap => (
+          <GapArea key={gap.start} gap={gap} getOffset={getOffset} onPress={onGapPress} />
+        ))}
         <View style={styles.blocks}>
           {blocks.map(block => (
             <EntryBlock
@@ -63,6 +74,7 @@ export function DayCanvas({ day: { bounds, entries, catalog, loadedAt } }: { day
               activity={getActivity(catalog, block.entry.activityId)}
               now={now}
               getOffset={getOffset}
+              scrollOffset={scrollOffset}
             />
           ))}
         </View>
@@ -70,6 +82,6 @@ export function DayCanvas({ day: { bounds, entries, catalog, loadedAt } }: { day
           <View style={[styles.nowLine, { top: getOffset(floorToSecond(now) + SECOND_MS) }]} />
         )}
       </View>
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }

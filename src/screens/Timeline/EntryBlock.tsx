@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useId, useMemo } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { layout } from '../../components/layout.styles';
@@ -15,11 +15,14 @@ import {
   getBlockDuration,
   getBlockPauses,
   isBlockGrowing,
+  MIN_BLOCK_HEIGHT,
   type TimelineBlock,
 } from '../../rules/timelineLayout';
+import { CANVAS_PADDING_TOP } from './DayCanvas.styles';
 import { useStyles } from './EntryBlock.styles';
 
 const MIN_LABELED_PAUSE_HEIGHT = 16;
+const MIN_STICKY_TRAVEL = 16;
 
 function PauseBand({
   top,
@@ -57,19 +60,39 @@ function PauseBand({
   );
 }
 
+/** Keeps a tall block's label at the top of the viewport until the block has scrolled past. */
+function getStickyStyle(scrollOffset: Animated.Value, top: number, height: number) {
+  const travel = height - MIN_BLOCK_HEIGHT;
+  if (travel < MIN_STICKY_TRAVEL) {
+    return undefined;
+  }
+  const translateY = scrollOffset.interpolate({
+    inputRange: [CANVAS_PADDING_TOP + top, CANVAS_PADDING_TOP + top + travel],
+    outputRange: [0, travel],
+    extrapolate: 'clamp',
+  });
+  return { transform: [{ translateY }] };
+}
+
 interface EntryBlockProps {
   block: TimelineBlock;
   activity: CatalogActivity;
   now: number;
   getOffset(instant: number): number;
+  scrollOffset: Animated.Value;
 }
 
-export function EntryBlock({ block, activity, now, getOffset }: EntryBlockProps) {
+export function EntryBlock({ block, activity, now, getOffset, scrollOffset }: EntryBlockProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const palette = useActivityPalette(activity.color);
   const { entry, columnIndex, columnCount } = block;
   const top = getOffset(block.start);
+  const height = getOffset(block.end) - top;
+  const stickyStyle = useMemo(
+    () => getStickyStyle(scrollOffset, top, height),
+    [scrollOffset, top, height],
+  );
   const isGrowing = isBlockGrowing(block, now);
   const durationMs = getBlockDuration(block, now);
   const duration = <LiveDuration durationMs={durationMs} measuredAt={isGrowing ? now : null} />;
@@ -88,7 +111,7 @@ export function EntryBlock({ block, activity, now, getOffset }: EntryBlockProps)
         styles.frame,
         {
           top,
-          height: getOffset(block.end) - top,
+          height,
           left: `${(100 * columnIndex) / columnCount}%`,
           width: `${100 / columnCount}%`,
         },
@@ -97,7 +120,15 @@ export function EntryBlock({ block, activity, now, getOffset }: EntryBlockProps)
       <View
         style={[styles.block, { backgroundColor: palette.tint, borderLeftColor: palette.accent }]}
       >
-        <View style={styles.texts}>
+        {getBlockPauses(block).map(pause => (
+          <PauseBand
+            key={pause.start}
+            top={getOffset(pause.start) - top}
+            height={getOffset(pause.end) - getOffset(pause.start)}
+            durationMs={getLength(pause)}
+          />
+        ))}
+        <Animated.View style={[styles.texts, { backgroundColor: palette.tint }, stickyStyle]}>
           <View style={styles.titleRow}>
             <AppText
               variant="cardTitle"
@@ -116,15 +147,7 @@ export function EntryBlock({ block, activity, now, getOffset }: EntryBlockProps)
           <AppText variant="footnote" numberOfLines={1} maxFontSizeMultiplier={1}>
             {isNarrow ? duration : details.join(' · ')}
           </AppText>
-        </View>
-        {getBlockPauses(block).map(pause => (
-          <PauseBand
-            key={pause.start}
-            top={getOffset(pause.start) - top}
-            height={getOffset(pause.end) - getOffset(pause.start)}
-            durationMs={getLength(pause)}
-          />
-        ))}
+        </Animated.View>
       </View>
     </Touchable>
   );

@@ -2,6 +2,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -21,9 +22,12 @@ import { describeDay } from '../../rules/format';
 import { containsInstant } from '../../rules/intervals';
 import { loadTimelineDay, type TimelineDay } from '../../services/timeline';
 import type { TabProps } from '../../types/navigation';
+import type { Interval } from '../../types/time';
 import { DayCanvas } from './DayCanvas';
 import { DayList } from './DayList';
+import { GapSheet } from './GapSheet';
 import { MonthSheet } from './MonthSheet';
+import { ReviewBadge } from './ReviewBadge';
 
 const SWIPE_DISTANCE = 50;
 
@@ -43,6 +47,7 @@ export function TimelineScreen({ navigation, route }: TabProps<'Timeline'>) {
   const { data: day, error } = useQuery(loadTimelineDay, selectedDay);
   const [isListView, setIsListView] = useState(false);
   const [isMonthOpen, setIsMonthOpen] = useState(false);
+  const [openGap, setOpenGap] = useState<Interval | null>(null);
   const bounds = getPeriodBounds('day', selectedDay ?? now);
   const DayView = isListView ? DayList : DayCanvas;
 
@@ -74,12 +79,20 @@ export function TimelineScreen({ navigation, route }: TabProps<'Timeline'>) {
         caption={day ? <DayTotal day={day} /> : ' '}
         isOverlapped
         actions={
-          <IconButton
-            icon={isListView ? ChartNoAxesGantt : List}
-            label={isListView ? 'Show as timeline' : 'Show as list'}
-            variant="header"
-            onPress={() => setIsListView(!isListView)}
-          />
+          <>
+            <IconButton
+              icon={isListView ? ChartNoAxesGantt : List}
+              label={isListView ? 'Show as timeline' : 'Show as list'}
+              variant="header"
+              onPress={() => setIsListView(!isListView)}
+            />
+            <IconButton
+              icon={Search}
+              label="Search"
+              variant="header"
+              onPress={() => navigation.navigate('Search')}
+            />
+          </>
         }
       />
       <PeriodStepper
@@ -89,10 +102,11 @@ export function TimelineScreen({ navigation, route }: TabProps<'Timeline'>) {
         onStep={stepDay}
         titleAction={{ label: 'choose a day', onPress: () => setIsMonthOpen(true) }}
       />
+      <ReviewBadge />
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false} style={layout.fill}>
           {day && day.entries.length > 0 && !error ? (
-            <DayView key={day.bounds.start} day={day} />
+            <DayView key={day.bounds.start} day={day} onGapPress={setOpenGap} />
           ) : (
             <ScrollView contentContainerStyle={layout.screenContent}>
               <QueryError error={error} />
@@ -112,6 +126,7 @@ export function TimelineScreen({ navigation, route }: TabProps<'Timeline'>) {
         icon={Plus}
         onPress={() => navigation.navigate('EntryEditor', { day: bounds.start })}
       />
+      {openGap && <GapSheet gap={openGap} onClose={() => setOpenGap(null)} />}
       {isMonthOpen && (
         <MonthSheet
           selectedDay={bounds.start}

@@ -2,6 +2,7 @@ import { TOUCH_TARGET } from '../../constants/theme';
 import { defineStyles } from '../../hooks/useTheme';
 
 export const useStyles = defineStyles(colors => ({
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   control: {
     width: TOUCH_TARGET + 2,
     height: TOUCH_TARGET + 2,

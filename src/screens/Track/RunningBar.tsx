@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { EntryDuration, EntryEarnings } from '../../components/EntryDuration';
@@ -14,6 +15,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { formatStopwatch, formatTimeRelativeTo } from '../../rules/format';
 import { continueLastEntry, pauseTimer, resumeTimer, stopTimer } from '../../services/timer';
 import type { Entry } from '../../types/records';
+import { LateStartSheet } from './LateStartSheet';
 import { useStyles } from './RunningBar.styles';
 
 interface RunningBarProps {
@@ -25,9 +27,9 @@ interface RunningBarProps {
 export function RunningBar({ entry, activityName, now }: RunningBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const navigation = useNavigation();
   const runAction = useAction();
   const currency = useEarningsCurrency();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isPaused = entry.pauseStartedAt !== null;
   const PauseIcon = isPaused ? Play : Pause;
   const status = isPaused ? 'paused' : `since ${formatTimeRelativeTo(entry.start, now)}`;
@@ -35,18 +37,22 @@ export function RunningBar({ entry, activityName, now }: RunningBarProps) {
   return (
     <HeaderPanel>
       <Touchable
-        accessibilityHint="Edits the running entry"
-        onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
+        accessibilityHint="Offers an earlier start, or edits the entry"
+        onPress={() => setIsSheetOpen(true)}
         style={layout.fill}
       >
-        <AppText
-          variant="captionMedium"
-          color="onPrimary"
-          numberOfLines={2}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
-          {activityName} · {status}
-        </AppText>
+        <View style={styles.caption}>
+          <AppText
+            variant="captionMedium"
+            color="onPrimary"
+            numberOfLines={2}
+            style={layout.shrink}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {activityName} · {status}
+          </AppText>
+          <ChevronDown size={15} color={colors.onPrimary} />
+        </View>
         <AppText
           variant="display"
           color="onPrimary"
@@ -83,6 +89,7 @@ export function RunningBar({ entry, activityName, now }: RunningBarProps) {
       >
         <Square size={17} color={colors.primary} fill={colors.primary} />
       </Touchable>
+      {isSheetOpen && <LateStartSheet entry={entry} onClose={() => setIsSheetOpen(false)} />}
     </HeaderPanel>
   );
 }

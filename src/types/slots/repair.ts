@@ -1,1 +1,5 @@
-export type RepairRoutes = {};
+export type RepairRoutes = {
+  Search: undefined;
+  Review: undefined;
+  RecentlyDeleted: undefined;
+};
