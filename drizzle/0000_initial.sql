@@ -167,6 +167,12 @@ CREATE TABLE `entry_rollups` (
 	PRIMARY KEY(`bucket`, `activity_id`)
 );
 --> statement-breakpoint
+CREATE TABLE `folded_notes` (
+	`entry_id` text PRIMARY KEY NOT NULL,
+	`folded` text
+);
+--> statement-breakpoint
+CREATE INDEX `folded_notes_pending` ON `folded_notes` (`entry_id`) WHERE folded IS NULL;--> statement-breakpoint
 CREATE TABLE `local_settings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`value` text
