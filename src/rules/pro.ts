@@ -1,4 +1,4 @@
-import type { Entitlement, Product } from '../types/billing';
+import type { Entitlement, EntitlementState, Product } from '../types/billing';
 
 export const FREE_ENTITLEMENT: Entitlement = { status: 'free', productId: null, expiresAt: null };
 
@@ -10,15 +10,22 @@ export function hasProAccess({ status, expiresAt }: Entitlement, now: number): b
   return status === 'lifetime';
 }
 
+export function isSameEntitlement(first: Entitlement, second: Entitlement): boolean {
+  return (
+    first.status === second.status &&
+    first.productId === second.productId &&
+    first.expiresAt === second.expiresAt
+  );
+}
+
 /** Excludes what the user already has, so that nobody pays twice. */
 export function listPurchasableProducts(
   products: readonly Product[],
-  entitlement: Entitlement,
-  now: number,
+  entitlement: EntitlementState,
 ): Product[] {
   if (entitlement.status === 'lifetime') {
     return [];
   }
-  const ownedProductId = hasProAccess(entitlement, now) ? entitlement.productId : null;
+  const ownedProductId = entitlement.isPro ? entitlement.productId : null;
   return products.filter(product => product.id !== ownedProductId);
 }

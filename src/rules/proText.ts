@@ -1,7 +1,6 @@
 import { FREE_GOAL_LIMIT, FREE_GROUP_LIMIT } from '../constants/limits';
-import type { Entitlement, Plan, Product, ProFeature } from '../types/billing';
+import type { EntitlementState, Plan, Product, ProFeature } from '../types/billing';
 import { formatDate } from './format';
-import { hasProAccess } from './pro';
 
 /** Tells the user why the Paywall opened. */
 export const PRO_FEATURE_REASONS: Record<ProFeature, string> = {
@@ -52,12 +51,11 @@ export function describeRenewalTerms({ plan, displayPrice, trialDays }: Product)
   return `${charge}. Renews automatically unless you cancel at least a day before.`;
 }
 
-export function describeEntitlement(entitlement: Entitlement, now: number): string {
-  const { status, expiresAt } = entitlement;
+export function describeEntitlement({ status, expiresAt, isPro }: EntitlementState): string {
   if (status === 'free') {
     return 'Invoices, automatic tracking and more';
   }
-  if (!hasProAccess(entitlement, now)) {
+  if (!isPro) {
     return 'Expired. All your data is still here.';
   }
   if (status === 'lifetime') {

@@ -3,7 +3,7 @@ import type { Session } from '../db/session';
 import { ProRequiredError } from '../rules/errors';
 import { hasProAccess } from '../rules/pro';
 import { ENTITLEMENT } from '../rules/settings';
-import type { Entitlement, ProFeature } from '../types/billing';
+import type { Entitlement, EntitlementState, ProFeature } from '../types/billing';
 import type { Services } from './context';
 
 export async function isProActive(session: Session, now: number): Promise<boolean> {
@@ -14,6 +14,13 @@ export async function requirePro(session: Session, now: number, feature: ProFeat
   if (!(await isProActive(session, now))) {
     throw new ProRequiredError(feature);
   }
+}
+
+export function loadEntitlementState({ database }: Services): Promise<EntitlementState> {
+  return database.read(async (session, now) => {
+    const entitlement = await getSetting(session, ENTITLEMENT);
+    return { ...entitlement, isPro: hasProAccess(entitlement, now) };
+  });
 }
 
 export async function saveEntitlement({ database }: Services, entitlement: Entitlement) {

@@ -7,6 +7,10 @@ export interface Entitlement {
   expiresAt: string | null;
 }
 
+export interface EntitlementState extends Entitlement {
+  isPro: boolean;
+}
+
 export type ProFeature =
   | 'goals'
   | 'groups'

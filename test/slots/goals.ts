@@ -1,3 +1,5 @@
-export function createGoalsStandIns(_clock: { getTime(): number }) {
-  return {};
+import { createNotificationCenter } from '../standIns/notifications';
+
+export function createGoalsStandIns(clock: { getTime(): number }) {
+  return { notifications: createNotificationCenter(clock) };
 }

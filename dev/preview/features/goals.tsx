@@ -1,25 +1,44 @@
-import { saveEntitlement } from '../../../src/services/entitlement';
-import { PanelButton, PanelSection, type PanelProps, type PreviewContext } from '../panelControls';
+import { createNotificationCenter } from '../../../test/standIns/notifications';
+import { BILLING_MODES, createLocalBilling } from '../../localBilling';
+import { overrideEntitlement, PRO_SWITCHES } from '../../proSwitches';
+import { loadStoredPermission, NotificationsPanel } from '../NotificationsPanel';
+import {
+  PanelButton,
+  PanelSection,
+  PanelSelect,
+  type PanelProps,
+  type PreviewContext,
+} from '../panelControls';
 
-function Panel({ services }: PanelProps) {
-  return (
-    <PanelSection title="Pro">
-      <PanelButton
-        label="Grant Pro"
-        onClick={() =>
-          saveEntitlement(services, { status: 'lifetime', productId: 'lifetime', expiresAt: null })
-        }
-      />
-      <PanelButton
-        label="Expire Pro"
-        onClick={() =>
-          saveEntitlement(services, { status: 'expired', productId: null, expiresAt: null })
-        }
-      />
-    </PanelSection>
-  );
-}
+export function createGoalsPreview(context: PreviewContext) {
+  const billing = createLocalBilling(context);
+  const notifications = createNotificationCenter(context.clock);
+  notifications.permission = loadStoredPermission();
 
-export function createGoalsPreview(_context: PreviewContext) {
-  return { devices: {}, Panel };
+  function Panel({ services }: PanelProps) {
+    return (
+      <>
+        <PanelSection title="Pro">
+          {PRO_SWITCHES.map(({ label, entitlement }) => (
+            <PanelButton
+              key={label}
+              label={label}
+              onClick={() => overrideEntitlement(services, billing, entitlement)}
+            />
+          ))}
+          <PanelSelect
+            label="Billing mode"
+            options={BILLING_MODES}
+            initialValue={billing.mode}
+            onChange={mode => {
+              billing.mode = mode;
+            }}
+          />
+        </PanelSection>
+        <NotificationsPanel services={services} center={notifications} />
+      </>
+    );
+  }
+
+  return { devices: { billing, notifications }, Panel };
 }

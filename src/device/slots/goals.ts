@@ -1,3 +1,4 @@
 import type { GoalsDevices } from '../../types/slots/goals';
+import { notifications } from '../notifications';
 
-export const goalsDevices: GoalsDevices = {};
+export const goalsDevices: GoalsDevices = { notifications };

@@ -6,7 +6,6 @@ import { Card } from '../../components/Card';
 import { layout } from '../../components/layout.styles';
 import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/StackScreen';
-import { useNow } from '../../hooks/useNow';
 import { BILLING_NOTICES, useProducts, usePurchases } from '../../hooks/usePurchases';
 import { showToast } from '../../redux/slices/noticesSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/store';
@@ -49,7 +48,6 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { feature } = route.params;
   const dispatch = useAppDispatch();
   const entitlement = useAppSelector(state => state.entitlement);
-  const now = useNow(null);
   const productsState = useProducts();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
   const { pendingOperation, notice, startPurchase, startRestore } = usePurchases(() => {
@@ -60,7 +58,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     }
   });
 
-  const products = listPurchasableProducts(productsState.products ?? [], entitlement, now);
+  const products = listPurchasableProducts(productsState.products ?? [], entitlement);
   const selectedProduct = products.find(({ plan }) => plan === selectedPlan) ?? products[0];
 
   return (
@@ -96,10 +94,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       }
     >
       {entitlement.isPro && (
-        <Notice
-          tone="success"
-          message={`You have Pro. ${describeEntitlement(entitlement, now)}.`}
-        />
+        <Notice tone="success" message={`You have Pro. ${describeEntitlement(entitlement)}.`} />
       )}
       <ProductsStatus {...productsState} />
       {selectedProduct && (

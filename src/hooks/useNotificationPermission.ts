@@ -1,0 +1,17 @@
+import { loadNotificationPermission } from '../services/notifications/permission';
+import { useNotificationPrompt } from './useNotificationPrompt';
+import { useQuery } from './useQuery';
+import { useDevices } from './useServices';
+
+/** `enableAction` turns notifications on. It is null while they are on or the status is loading. */
+export function useNotificationPermission() {
+  const { notifications } = useDevices();
+  const { data: permission } = useQuery(loadNotificationPermission);
+  const promptForPermission = useNotificationPrompt();
+  const enableActions = {
+    undetermined: { label: 'Turn on notifications', onPress: promptForPermission },
+    denied: { label: 'Open Settings', onPress: notifications.openSettings },
+    granted: null,
+  };
+  return { permission, enableAction: permission ? enableActions[permission] : null };
+}
