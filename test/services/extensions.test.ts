@@ -1,12 +1,16 @@
 import { sql } from 'drizzle-orm';
+import { SECOND_MS } from '../../src/constants/time';
 import { EXTENSION_CATALOG } from '../../src/rules/extensionCatalog';
 import { PINNED_ACTIVITY_IDS } from '../../src/rules/settings';
 import { startExtensionsWorker } from '../../src/services/extensions/extensionsWorker';
 import { loadPinState, pinActivity } from '../../src/services/extensions/pins';
+import { createRuntime } from '../../src/services/runtime';
 import { loadSetting, saveSetting } from '../../src/services/settings';
 import { startTimer } from '../../src/services/timer';
 import { registerCleanup } from '../harness/cleanup';
-import { addActivity, grantPro, openTestServices } from '../harness/services';
+import { addGoal } from '../harness/goals';
+import { addActivity, createTestDevices, grantPro, openTestServices } from '../harness/services';
+import { parseTime } from '../harness/time';
 
 /** The stand-in database answers in microtasks, so all queued work finishes before this does. */
 function flushPromises() {
@@ -132,5 +136,38 @@ describe('the worker', () => {
     await flushPromises();
 
     expect((await getPublishedActivity()).name).toBe('Novels');
+  });
+});
+
+describe('a timer started outside the app, with no screen rendered', () => {
+  /** `javaScriptGracePeriod` in TimerCoordinator.swift. */
+  const GRACE_PERIOD_MS = 20 * SECOND_MS;
+  let devices;
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    devices = createTestDevices('14:00');
+    devices.notifications.permission = 'granted';
+    const runtime = createRuntime(devices);
+    await runtime.start();
+    registerCleanup(runtime.stop);
+    const { services } = runtime.getState();
+    const activityId = await addActivity(services, 'Commute');
+    await addGoal(services, activityId, 'atMost', '30m');
+    await jest.advanceTimersByTimeAsync(GRACE_PERIOD_MS);
+
+    await devices.extensions.runExternalCommand(services.database, { action: 'start', activityId });
+    await jest.advanceTimersByTimeAsync(GRACE_PERIOD_MS);
+  });
+
+  test('is synced', () => {
+    const keys = devices.cloud.server.listRecords().map(record => record.key);
+    expect(keys).toContainEqual(expect.stringMatching(/^entry\b/));
+  });
+
+  test('schedules the nudge for the moment it passes a limit', async () => {
+    expect(await devices.notifications.listPending()).toContainEqual(
+      expect.objectContaining({ fireAt: parseTime('14:30:01') }),
+    );
   });
 });
