@@ -33,7 +33,7 @@ export type SyncProgress =
 
 export interface SyncStatus {
   isSyncing: boolean;
-  /** Stays set during a retry, until a run succeeds. */
+  /** Stays set during a retry, until it succeeds or reports progress. */
   pauseReason: PauseReason | null;
   /** Set only for a transfer of more than one batch. */
   progress: SyncProgress | null;

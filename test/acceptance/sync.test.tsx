@@ -86,6 +86,22 @@ describe('triggers', () => {
   });
 });
 
+test('a download of several pages shows its progress', async () => {
+  const otherPhone = await openPhone(server);
+  for (const name of ['Writing', 'Cooking', 'Walking']) {
+    await addActivity(otherPhone, name);
+  }
+  await syncPhones(otherPhone);
+  server.maxRequestSize = 3;
+  interceptOnce(app, 'beforeResponse', 'fetchChanges', () =>
+    interceptOnce(app, 'beforeRequest', 'fetchChanges', () => new Promise(() => {})),
+  );
+  await app.setAppState('active');
+
+  // The first page also holds this phone's own activity, which is not counted.
+  expect(screen.getByText('Downloading from iCloud · 2 changes')).toBeOnTheScreen();
+});
+
 describe('failures', () => {
   test('the delay between retries doubles', async () => {
     const requestMock = failRequests(new CloudError('unavailable'));

@@ -3,6 +3,8 @@ import { upsertRecords } from '../../src/db/repositories/records';
 import { getActivity } from '../../src/rules/catalog';
 import { CloudError } from '../../src/rules/sync/failures';
 import { deleteActivity } from '../../src/services/activities/lifecycle';
+import { restoreBackup, takeSnapshot } from '../../src/services/backups/restore';
+import { loadSnapshots, readSnapshot } from '../../src/services/backups/snapshots';
 import { deleteEntries, editEntry } from '../../src/services/entries';
 import {
   dismissConflict,
@@ -219,14 +221,16 @@ describe('undo and restored records', () => {
     await expectLatestEntries({ id: entryId });
   });
 
-  test('a record restored with an old updatedAt reaches the other phone', async () => {
-    const savedEntries = await listEntries(first);
+  test('a restored backup reaches the other phone', async () => {
+    await takeSnapshot(first, 'daily');
+    const [snapshot] = await loadSnapshots(first);
     await runAtTime(first, '09:00', deleteEntries, [entryId]);
+    await addEntry(first, activityId, '07:00', '08:00');
     await syncPhones(first, second);
-    await first.database.write(session => upsertRecords(session, 'entry', savedEntries));
+    await readSnapshot(first.devices, snapshot, backup => restoreBackup(first, backup));
     await syncPhones(first, second);
 
-    await expectLatestEntries({ id: entryId });
+    expect(await listEntries(second)).toMatchObject([{ id: entryId }]);
   });
 
   test('rewriting equal content does not lower updatedAt', async () => {

@@ -83,18 +83,23 @@ export function SyncSettings() {
   const services = useServices();
   const reportError = useErrorReporter();
   const now = useNow(null);
-  const status = useAppSelector(state => state.sync);
-  // An upload announces no change, so `status` is an argument only to rerun the query.
-  const { data: summary } = useQuery<[SyncStatus], SyncSummary>(loadSyncSummary, status);
+  const { isSyncing, pauseReason, progress } = useAppSelector(state => state.sync);
+  // An upload announces no change, so `isSyncing` is an argument only to rerun the query.
+  const { data: summary } = useQuery<[boolean], SyncSummary>(loadSyncSummary, isSyncing);
   if (!summary) {
     return null;
   }
 
-  const { isEnabled, lastSyncedAt, pendingCount, quarantinedCount } = summary;
+  const { isEnabled, lastSyncedAt, quarantinedCount } = summary;
+  const pendingCount =
+    progress?.direction === 'upload'
+      ? progress.totalCount - progress.recordCount
+      : summary.pendingCount;
+  const needsConsent = pauseReason !== null && 'consentLabel' in PAUSE_MESSAGES[pauseReason];
   return (
     <ListSection
-      title="iCloud"
-      footnote="Keeps your iPhones up to date through your own private iCloud. Entries from Health stay on this iPhone."
+      title="Sync"
+      footnote="Your iPhones sync through your own private iCloud. Entries from Health stay on this iPhone."
     >
       <SwitchRow
         title="Sync with iCloud"
@@ -114,19 +119,19 @@ export function SyncSettings() {
       />
       <ConflictsRow />
       <View style={styles.footer}>
-        {status.pauseReason && <PauseNotice reason={status.pauseReason} />}
+        {pauseReason && <PauseNotice reason={pauseReason} />}
         {quarantinedCount > 0 && (
           <Notice
             message={`Daystripe has set aside ${formatCount(quarantinedCount, 'item')} from iCloud that it can’t read. Updating the app may help.`}
           />
         )}
-        {status.progress && <TransferProgress progress={status.progress} />}
-        {isEnabled && (
+        {progress && <TransferProgress progress={progress} />}
+        {isEnabled && !needsConsent && (
           <Button
-            label={status.isSyncing ? 'Syncing…' : 'Sync now'}
+            label={isSyncing ? 'Syncing…' : 'Sync now'}
             variant="secondary"
             icon={RefreshCw}
-            isBusy={status.isSyncing}
+            isBusy={isSyncing}
             onPress={services.sync.requestSync}
           />
         )}

@@ -70,7 +70,7 @@ export function createSyncEngine(database: Database, devices: Devices): SyncEngi
       database,
       cloud,
       batchSize: SYNC_BATCH_SIZE,
-      onProgress: progress => updateStatus({ progress }),
+      onProgress: progress => updateStatus({ progress, pauseReason: null }),
       onRecordsChanged() {
         hasUnannouncedChanges = clock.getTime() - announcedAt < ANNOUNCEMENT_INTERVAL_MS;
         if (!hasUnannouncedChanges) {
@@ -122,15 +122,21 @@ export function createSyncEngine(database: Database, devices: Devices): SyncEngi
     backgroundTasks.runTask(async () => {
       await new Promise<void>(resolve => setTimeout(resolve, SYNC_CHANGE_DELAY_MS));
       isChangeSyncScheduled = false;
-      if (isStarted && !retry) {
+      if (isStarted) {
         await requestSync();
       }
     });
   }
 
+  /** Foregrounding or a new network may have ended an outage, so the back-off starts again. */
+  function restartSync() {
+    failureCount = 0;
+    requestSync();
+  }
+
   function handleChange(cause: ChangeCause) {
     if (cause === 'foreground') {
-      requestSync();
+      restartSync();
     } else if ((cause === 'write' || cause === 'external') && !isChangeSyncScheduled) {
       scheduleChangeSync();
     }
@@ -146,7 +152,7 @@ export function createSyncEngine(database: Database, devices: Devices): SyncEngi
     start() {
       isStarted = true;
       const unsubscribeFromChanges = database.subscribe(handleChange);
-      const unsubscribeFromConnectivity = connectivity.subscribe(requestSync);
+      const unsubscribeFromConnectivity = connectivity.subscribe(restartSync);
       requestSync();
       return () => {
         isStarted = false;

@@ -56,8 +56,10 @@ export async function pullChanges(context: SyncContext): Promise<void> {
       }
       return;
     }
-    recordCount += page.records.length;
-    context.onProgress({ direction: 'download', recordCount });
+    if (mergedCount > 0) {
+      recordCount += mergedCount;
+      context.onProgress({ direction: 'download', recordCount });
+    }
   }
 }
 
