@@ -1,0 +1,53 @@
+import { BYTE_ORDER_MARK } from '../../constants/files';
+import { getCatalog } from '../../db/repositories/catalog';
+import {
+  getHistoryRange,
+  listExportRows,
+  summarizeExport,
+  type ExportScope,
+} from '../../db/repositories/csv';
+import { splitIntoPeriods, toDateKey } from '../../rules/calendar';
+import { expandToActivityIds, type Catalog } from '../../rules/catalog';
+import { createRowFormatter, HEADER_LINE } from '../../rules/csv/rowWriter';
+import type { ExportFilter } from '../../types/csv';
+import type { TextFile } from '../../types/files';
+import type { Services } from '../context';
+
+function toScope(catalog: Catalog, { range, activityIds }: ExportFilter): ExportScope {
+  return {
+    range,
+    activityIds: activityIds.length > 0 ? expandToActivityIds(catalog, activityIds) : null,
+  };
+}
+
+function buildFileName({ range }: ExportFilter, now: number): string {
+  const dates = range ? `${toDateKey(range.start)}-to-${toDateKey(range.end - 1)}` : toDateKey(now);
+  return `daystripe-${dates}.csv`;
+}
+
+export function loadExportSummary({ database }: Services, filter: ExportFilter) {
+  return database.read(async session =>
+    summarizeExport(session, toScope(await getCatalog(session), filter)),
+  );
+}
+
+export function buildCsvFile({ database }: Services, filter: ExportFilter): Promise<TextFile> {
+  return database.read(async (session, now) => {
+    const catalog = await getCatalog(session);
+    const { range, activityIds } = toScope(catalog, filter);
+    const formatRow = createRowFormatter(catalog);
+    const chunks = [BYTE_ORDER_MARK + HEADER_LINE];
+    // One query per month keeps each step short enough for the screen to respond in between.
+    for (const month of splitIntoPeriods(range ?? (await getHistoryRange(session)), 'month')) {
+      const rows = await listExportRows(session, { range: month, activityIds });
+      rows.sort((a, b) => a[0] - b[0]);
+      chunks.push(rows.map(formatRow).join(''));
+    }
+    return { name: buildFileName(filter, now), chunks };
+  });
+}
+
+/** Resolves to false if the user dismisses the share sheet. */
+export async function exportCsv(services: Services, filter: ExportFilter): Promise<boolean> {
+  return services.devices.fileSharer.shareTextFile(await buildCsvFile(services, filter));
+}
