@@ -5,4 +5,7 @@ export interface CsvDevices {
   fileSharer: FileSharer;
 }
 
-export type CsvRoutes = {};
+export type CsvRoutes = {
+  CsvExport: undefined;
+  CsvImport: undefined;
+};
