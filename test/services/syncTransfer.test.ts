@@ -238,6 +238,19 @@ describe('changes on the iCloud side', () => {
     expect(await listEntries(first)).toHaveLength(2);
   });
 
+  test('an edit that was purged before anyone pulled it is kept as a conflict', async () => {
+    await runAtTime(second, '09:00', editEntry, entryId, { note: 'Purged' });
+    await syncPhones(second);
+    server.deleteZone();
+    await runAtTime(first, '10:00', editEntry, entryId, { note: 'Later' });
+    await confirmUpload(first);
+    await syncPhones(second);
+
+    expect(await listEntryConflicts(second)).toMatchObject([
+      { other: { entry: { note: 'Purged' } } },
+    ]);
+  });
+
   test('an account change during an upload sends nothing to the new account', async () => {
     const otherServer = createCloudServer('account-2');
     otherServer.createZone();

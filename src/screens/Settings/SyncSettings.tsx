@@ -25,7 +25,7 @@ import {
   setSyncEnabled,
   type SyncSummary,
 } from '../../services/sync/controls';
-import type { PauseReason, SyncProgress, SyncStatus } from '../../types/sync';
+import type { PauseReason, SyncProgress } from '../../types/sync';
 import { styles } from './SyncSettings.styles';
 
 function PauseNotice({ reason }: { reason: PauseReason }) {
