@@ -15,6 +15,7 @@ import {
   runAndFlush,
   typeText,
 } from '../harness/app';
+import { buildCalendarEvent } from '../harness/calendarEvents';
 import { addRunningEntry } from '../harness/repair';
 import { addActivity, addEntry, grantPro, listEntries } from '../harness/services';
 import { parseInterval, parseTime } from '../harness/time';
@@ -95,7 +96,7 @@ describe('returning to a timer that has run for 11 hours', () => {
     expect(await listEntries(services)).toMatchObject([parseInterval('14:00', '17:30')]);
   });
 
-  test('keeping it answers every return until then, and the next', async () => {
+  test('it is asked about once, however often the app is foregrounded', async () => {
     await app.setAppState('active');
 
     await pressButton('Keep it running');
@@ -115,18 +116,9 @@ test('an earlier start says what it takes from the previous entry', async () => 
 });
 
 test('a calendar event in a gap is logged with its title as the note', async () => {
-  const interval = parseInterval('10:15', '10:45');
   Object.assign(app.devices.calendarStore.script, {
     permission: 'granted',
-    events: [
-      {
-        ...interval,
-        eventId: 'event',
-        occurrence: interval.start,
-        title: 'Stand-up',
-        isAllDay: false,
-      },
-    ],
+    events: [buildCalendarEvent('Stand-up', '10:15', '10:45')],
   });
   await runAndFlush(() => grantPro(services));
   await addEntries([readingId, '09:00', '10:00']);
@@ -137,7 +129,7 @@ test('a calendar event in a gap is logged with its title as the note', async () 
   await pressControl('radio', 'Work');
 
   expect((await listEntries(services))[1]).toMatchObject({
-    ...interval,
+    ...parseInterval('10:15', '10:45'),
     activityId: workId,
     note: 'Stand-up',
   });

@@ -51,7 +51,9 @@ export function RunningBar({ entry, activityName, now }: RunningBarProps) {
           >
             {activityName} · {status}
           </AppText>
-          <ChevronDown size={15} color={colors.onPrimary} />
+          <View>
+            <ChevronDown size={15} color={colors.onPrimary} />
+          </View>
         </View>
         <AppText
           variant="display"

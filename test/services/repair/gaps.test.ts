@@ -1,5 +1,6 @@
 import { saveActivity } from '../../../src/services/activities/saveActivity';
 import { fillGap, listGapEvents, loadGapOptions } from '../../../src/services/repair/gaps';
+import { buildCalendarEvent } from '../../harness/calendarEvents';
 import {
   addActivity,
   addEntry,
@@ -71,18 +72,9 @@ test('a gap cut by midnight is also offered whole', async () => {
 
 describe('calendar events', () => {
   beforeEach(() => {
-    const interval = parseInterval('09:30', '10:30');
     Object.assign(services.devices.calendarStore.script, {
       permission: 'granted',
-      events: [
-        {
-          ...interval,
-          eventId: 'event',
-          occurrence: interval.start,
-          title: 'Stand-up',
-          isAllDay: false,
-        },
-      ],
+      events: [buildCalendarEvent('Stand-up', '09:30', '10:30')],
     });
   });
 
