@@ -137,6 +137,9 @@ export async function resolveOverlaps(
     await updateEntryTiming(session, entry, trimmed);
     return;
   }
+  if (overlaps.some(overlap => overlap.entry.invoiceId !== null)) {
+    throw new UserError('An entry that has been billed can’t be trimmed.');
+  }
   for (const overlap of overlaps) {
     if (overlap.trimmed) {
       await updateEntryTiming(session, overlap.entry, overlap.trimmed);
@@ -171,6 +174,17 @@ export function logEntry(
   });
 }
 
+/** An entry keeps its rate, unless it is unbilled and moves to another activity. */
+async function getRateAfterSave(session: Session, entry: Entry | null, activityId: string) {
+  const keepsRate = entry && (entry.activityId === activityId || entry.invoiceId !== null);
+  return keepsRate ? entry.rateCentsSnapshot : getEffectiveRate(session, activityId);
+}
+
+/** Returns the rate that `entry` (null for a new one) would have if saved under `activityId`. */
+export function previewRate({ database }: Services, entry: Entry | null, activityId: string) {
+  return database.read(session => getRateAfterSave(session, entry, activityId));
+}
+
 /** Applies only `changes`, so that a stop or a sync during editing is not overwritten. */
 export function editEntry(
   { database }: Services,
@@ -183,13 +197,10 @@ export function editEntry(
     const draft = { ...entry, ...changes };
     assertValidDraft(draft, entry, now);
 
-    const keepsRate = draft.activityId === entry.activityId || entry.invoiceId !== null;
     await updateEntry(session, entryId, {
       activityId: draft.activityId,
       note: draft.note,
-      rateCentsSnapshot: keepsRate
-        ? entry.rateCentsSnapshot
-        : await getEffectiveRate(session, draft.activityId),
+      rateCentsSnapshot: await getRateAfterSave(session, entry, draft.activityId),
     });
     const timing = getDraftTiming(draft, entry);
     await updateEntryTiming(session, entry, timing);

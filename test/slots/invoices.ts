@@ -1,3 +1,5 @@
+import { createRecordingPdfSharer } from '../standIns/pdfSharer';
+
 export function createInvoicesStandIns(_clock: { getTime(): number }) {
-  return {};
+  return { pdfSharer: createRecordingPdfSharer() };
 }

@@ -1,3 +1,4 @@
 import type { InvoicesDevices } from '../../types/slots/invoices';
+import { pdfSharer } from '../pdfSharer';
 
-export const invoicesDevices: InvoicesDevices = {};
+export const invoicesDevices: InvoicesDevices = { pdfSharer };

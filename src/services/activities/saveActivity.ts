@@ -1,5 +1,6 @@
 import { getCatalog, getNextSortOrder, updateActivities } from '../../db/repositories/catalog';
 import { upsertRecords } from '../../db/repositories/records';
+import { applyRateChange, countRateChangeEntries } from '../../db/repositories/unbilledEntries';
 import { activities } from '../../db/schema/catalog';
 import {
   activityDraftSchema,
@@ -31,11 +32,36 @@ function assertValidParent(catalog: Catalog, activityId: string, parentId: strin
   }
 }
 
-/** Applies `changes` to the activity `activityId`, or creates one from them. The result is its id. */
+/** Lists `activityId` and the subcategories that inherit its rate. */
+function listRateTargetIds(catalog: Catalog, activityId: string): string[] {
+  const inheritingChildren = listChildren(catalog, activityId).filter(
+    child => child.hourlyRateCents === null,
+  );
+  return [activityId, ...inheritingChildren.map(child => child.id)];
+}
+
+/** Counts the entries that `saveActivity` would change with `applyRateSince` set to `since`. */
+export function countRepricedEntries(
+  { database }: Services,
+  activityId: string,
+  rateCents: number,
+  since: number,
+) {
+  return database.read(async session => {
+    const activityIds = listRateTargetIds(await getCatalog(session), activityId);
+    return countRateChangeEntries(session, { activityIds, rateCents, since });
+  });
+}
+
+/**
+ * Applies `changes` to the activity `activityId`, or creates one from them. The result is its id.
+ * Unbilled entries that start at or after `applyRateSince` take the activity's rate.
+ */
 export function saveActivity(
   { database }: Services,
   changes: Partial<ActivityDraft>,
   activityId?: string,
+  applyRateSince: number | null = null,
 ) {
   return database.write(async (session, now) => {
     const catalog = await getCatalog(session);
@@ -69,6 +95,14 @@ export function saveActivity(
     }
     if (draft.archived !== previous.archived) {
       await setArchived(session, now, id, draft.archived);
+    }
+    if (applyRateSince !== null && hourlyRateCents !== null) {
+      await requirePro(session, now, 'rates');
+      await applyRateChange(session, {
+        activityIds: listRateTargetIds(catalog, id),
+        rateCents: hourlyRateCents,
+        since: applyRateSince,
+      });
     }
     return id;
   });
