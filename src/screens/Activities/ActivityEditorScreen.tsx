@@ -1,6 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { ListSection, SwitchRow } from '../../components/ListSection';
@@ -9,6 +10,7 @@ import { QueryError } from '../../components/QueryError';
 import { StackScreen } from '../../components/StackScreen';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
+import { useEarningsCurrency } from '../../hooks/useEarningsCurrency';
 import { usePro } from '../../hooks/usePro';
 import { useQuery } from '../../hooks/useQuery';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -19,12 +21,14 @@ import {
 } from '../../rules/activityDraft';
 import { listChildren, type Catalog } from '../../rules/catalog';
 import { getChangedFields } from '../../rules/collections';
+import { parseRateInput } from '../../rules/money';
 import { formatCount } from '../../rules/text';
 import { loadCatalog } from '../../services/activities/catalog';
 import { countActivityEntries, deleteActivity } from '../../services/activities/lifecycle';
 import { saveActivity } from '../../services/activities/saveActivity';
 import type { ScreenProps } from '../../types/navigation';
 import { ColorField, IconField } from './AppearanceFields';
+import { ApplyRateField } from './ApplyRateField';
 import { GroupField, ParentField } from './HierarchyFields';
 
 interface DeleteButtonProps {
@@ -84,7 +88,10 @@ function ActivityForm({ title, catalog, activityId }: ActivityFormProps) {
   });
   const { field: archivedField } = useController({ control, name: 'archived' });
   const parentId = useWatch({ control, name: 'parentId' });
-  const closeScreen = useUnsavedChangesGuard(formState.isDirty);
+  const rateCents = parseRateInput(useWatch({ control, name: 'hourlyRate' }));
+  const currency = useEarningsCurrency();
+  const [applyRateSince, setApplyRateSince] = useState<number | null>(null);
+  const closeScreen = useUnsavedChangesGuard(formState.isDirty || applyRateSince !== null);
   const isNew = activityId === undefined;
 
   const submitForm = handleSubmit(async draft => {
@@ -96,7 +103,7 @@ function ActivityForm({ title, catalog, activityId }: ActivityFormProps) {
     const changes = isNew ? draft : getChangedFields(original, draft);
     if (
       await runAction(
-        services => saveActivity(services, changes, activityId),
+        services => saveActivity(services, changes, activityId, applyRateSince),
         isNew ? undefined : `Saved ${draft.name}`,
       )
     ) {
@@ -130,6 +137,7 @@ function ActivityForm({ title, catalog, activityId }: ActivityFormProps) {
           label="Hourly rate"
           placeholder={parentId === null ? 'No rate' : 'Same as the parent'}
           inputMode="decimal"
+          accessory={currency !== undefined && <Badge label={currency} tone="muted" />}
           hint="New entries copy the rate. Past entries keep theirs."
         />
       ) : (
@@ -137,6 +145,14 @@ function ActivityForm({ title, catalog, activityId }: ActivityFormProps) {
           label="Hourly rate"
           feature="rates"
           valueText={original.hourlyRate || 'No rate'}
+        />
+      )}
+      {isPro && !isNew && rateCents !== null && (
+        <ApplyRateField
+          activityId={activityId}
+          rateCents={rateCents}
+          since={applyRateSince}
+          onChange={setApplyRateSince}
         />
       )}
       {!isNew && (

@@ -14,9 +14,11 @@ import { useEarningsCurrency } from '../../hooks/useEarningsCurrency';
 import { useQuery } from '../../hooks/useQuery';
 import { DELETED_ACTIVITY } from '../../rules/catalog';
 import { suggestNextDayEnd } from '../../rules/entryDraft';
-import { loadEntryEditor, type EntryEditorState } from '../../services/entries';
+import { formatRate } from '../../rules/money';
+import { loadEntryEditor, previewRate, type EntryEditorState } from '../../services/entries';
 import type { ScreenProps } from '../../types/navigation';
 import type { EntrySource } from '../../types/records';
+import { BilledNotice } from './BilledNotice';
 import { DurationField, InstantField } from './TimeFields';
 import { useEntryForm } from './useEntryForm';
 
@@ -36,7 +38,7 @@ function EntryForm({ title, state }: { title: string; state: EntryEditorState })
   const scrollRef = useRef<ScrollView>(null);
   const { draft, errors, timing } = form;
   const nextDayEnd = suggestNextDayEnd(draft);
-  const rateCents = entry?.activityId === draft.activityId ? entry.rateCentsSnapshot : null;
+  const { data: rateCents = null } = useQuery(previewRate, entry, draft.activityId);
   const activities = [...catalog.activities, DELETED_ACTIVITY].filter(
     activity => !activity.archived || activity.id === entry?.activityId,
   );
@@ -54,6 +56,7 @@ function EntryForm({ title, state }: { title: string; state: EntryEditorState })
       scrollRef={scrollRef}
       footer={<Button label="Save" isBusy={form.isSaving} onPress={submitForm} />}
     >
+      {entry && entry.invoiceId !== null && <BilledNotice invoiceId={entry.invoiceId} />}
       <FormField label="Activity" error={errors.activityId}>
         <ActivitySelect
           label="Activity"
@@ -100,6 +103,7 @@ function EntryForm({ title, state }: { title: string; state: EntryEditorState })
         {currency !== undefined && rateCents !== null && (
           <ListRow
             title="Earnings"
+            subtitle={`${formatRate(rateCents, currency)} an hour`}
             trailing={
               <AppText variant="cardTitle" color="success" tabular>
                 <EntryEarnings timing={timing} rateCents={rateCents} currency={currency} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useAction, useErrorReporter } from '../../hooks/useAction';
-import { useDialog } from '../../hooks/useDialog';
+import { useDialog, type DialogAction } from '../../hooks/useDialog';
 import { useServices } from '../../hooks/useServices';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { addDays, countDaysBetween } from '../../rules/calendar';
@@ -32,7 +32,8 @@ export function useEntryForm({ catalog, entry, draft: storedDraft }: EntryEditor
   const baseDraft = entry ? storedDraft : initialDraft;
   const draft = { ...baseDraft, ...edits };
   const changes = getChangedFields(baseDraft, draft);
-  const closeScreen = useUnsavedChangesGuard(Object.keys(changes).length > 0);
+  const hasChanges = Object.keys(changes).length > 0;
+  const closeScreen = useUnsavedChangesGuard(hasChanges);
   const validateDraft = () => validateEntryDraft(draft, entry, services.devices.clock.getTime());
   const errors = validateDraft();
 
@@ -72,11 +73,28 @@ export function useEntryForm({ catalog, entry, draft: storedDraft }: EntryEditor
       : showDialog(buildOverlapDialog(preview, catalog, draft.start));
   }
 
+  /** Resolves to true without asking if the entry is not billed. */
+  async function confirmIfBilled(action: Omit<DialogAction<boolean>, 'value'>): Promise<boolean> {
+    if (!entry || entry.invoiceId === null) {
+      return true;
+    }
+    const isConfirmed = await showDialog({
+      title: 'This entry has been billed',
+      message:
+        'Its invoice stays as it was issued. To bill different time, void the invoice and make a new one.',
+      actions: [{ ...action, value: true }],
+    });
+    return isConfirmed ?? false;
+  }
+
   /** Resolves to false if the draft is invalid. */
   async function saveDraft(): Promise<boolean> {
     setSubmitCount(submitCount + 1);
     if (isDurationInvalid || Object.keys(validateDraft()).length > 0) {
       return false;
+    }
+    if (hasChanges && !(await confirmIfBilled({ label: 'Save anyway' }))) {
+      return true;
     }
     setIsSaving(true);
     const resolution = await chooseResolution().catch(reportError);
@@ -94,7 +112,11 @@ export function useEntryForm({ catalog, entry, draft: storedDraft }: EntryEditor
   }
 
   async function deleteEntry(entryId: string) {
-    if (await runAction(() => deleteEntries(services, [entryId]), 'Entry deleted')) {
+    const isConfirmed = await confirmIfBilled({ label: 'Delete anyway', variant: 'destructive' });
+    if (
+      isConfirmed &&
+      (await runAction(() => deleteEntries(services, [entryId]), 'Entry deleted'))
+    ) {
       closeScreen();
     }
   }
