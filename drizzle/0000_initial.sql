@@ -115,6 +115,18 @@ CREATE TABLE `clients` (
 );
 --> statement-breakpoint
 CREATE INDEX `clients_unsent` ON `clients` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE TABLE `invoice_entries` (
+	`entry_id` text NOT NULL,
+	`invoice_id` text NOT NULL,
+	PRIMARY KEY(`entry_id`, `invoice_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `invoice_entries_by_invoice` ON `invoice_entries` (`invoice_id`);--> statement-breakpoint
+CREATE TABLE `invoice_overlaps` (
+	`first_id` text NOT NULL,
+	`second_id` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `invoices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -127,10 +139,29 @@ CREATE TABLE `invoices` (
 	`client_name` text NOT NULL,
 	`from_date` text NOT NULL,
 	`to_date` text NOT NULL,
-	`activity_ids` text NOT NULL,
+	`issue_date` text NOT NULL,
+	`due_date` text NOT NULL,
 	`currency` text NOT NULL,
+	`rounding_minutes` integer NOT NULL,
+	`line_grouping` text NOT NULL,
+	`tax_label` text NOT NULL,
+	`tax_rate` integer,
+	`subtotal_cents` integer NOT NULL,
+	`tax_cents` integer NOT NULL,
 	`total_cents` integer NOT NULL,
-	`created_at` integer NOT NULL
+	`billed_start` integer NOT NULL,
+	`billed_end` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`paid_at` integer,
+	`voided_at` integer,
+	`client_address` text NOT NULL,
+	`sender_name` text NOT NULL,
+	`sender_details` text NOT NULL,
+	`payment_terms` text NOT NULL,
+	`activity_ids` text NOT NULL,
+	`billed_time` text NOT NULL,
+	`entry_ids` text NOT NULL,
+	`lines` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `invoices_unsent` ON `invoices` (`id`) WHERE unsent = 1;--> statement-breakpoint
