@@ -71,7 +71,7 @@ test('the ring rolls up by group', async () => {
 test('"Today" returns from an earlier period', async () => {
   await openInsights(addHistory);
   await pressButton('Previous week');
-  expect(screen.getByText('2h 00m · up 2h 00m on the week before')).toBeVisible();
+  expect(screen.getByText('2h 00m tracked')).toBeVisible();
 
   await pressButton('Today');
 
@@ -141,4 +141,12 @@ test('a Pro user sees earnings per activity and in total', async () => {
   for (const amount of ['$75.00', '$16.13', '$91.13']) {
     expect(screen.getByText(amount)).toBeVisible();
   }
+});
+
+test('the PDF button opens the Paywall for a free user', async () => {
+  await openInsights();
+
+  await pressButton('Export PDF, requires Pro');
+
+  expect(getButton('Restore purchases')).toBeVisible();
 });

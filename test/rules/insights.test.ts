@@ -13,7 +13,7 @@ import { parseInterval, parseTime, setTimeZone } from '../harness/time';
 
 function createContext(time = '14:00') {
   const now = parseTime(time);
-  return { now, weekStartsOn: 1, history: { start: now, end: now + 1 } };
+  return { now, weekStartsOn: 1, history: { start: parseTime('2020-01-01 09:00'), end: now + 1 } };
 }
 
 describe('the comparison range', () => {
@@ -29,6 +29,10 @@ describe('the comparison range', () => {
     expect(getComparisonRange({ kind, date: null }, createContext(now))).toEqual(
       parseInterval(start, end),
     );
+  });
+
+  test('is absent for the first period of the history', () => {
+    expect(getComparisonRange({ kind: 'year', date: '2020-01-01' }, createContext())).toBeNull();
   });
 
   test('of a finished February is all of January', () => {

@@ -117,7 +117,7 @@ export function stepPeriod(
 
 /**
  * Returns the period before `period`. While `period` is unfinished, the result ends after the same
- * number of days and at the same time of day as `now`.
+ * number of days and at the same time of day as `now`. Null if it ends before the first entry.
  */
 export function getComparisonRange(
   period: InsightsPeriod,
@@ -127,11 +127,12 @@ export function getComparisonRange(
     return null;
   }
   const previous = getAdjacentRange(period, -1, context);
-  if (context.now >= getPeriodRange(period, context).end) {
-    return previous;
-  }
+  const isFinished = context.now >= getPeriodRange(period, context).end;
   const matchingInstant = addDays(floorToSecond(context.now), -countDays(previous));
-  return { start: previous.start, end: Math.min(matchingInstant, previous.end) };
+  const end = isFinished ? previous.end : Math.min(matchingInstant, previous.end);
+  return end > Math.max(previous.start, context.history.start)
+    ? { start: previous.start, end }
+    : null;
 }
 
 /** Counts the days of `range` from the first entry to today, which is the divisor of averages. */

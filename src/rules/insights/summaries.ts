@@ -29,7 +29,7 @@ export function describeTotal({ data, total }: InsightsReport): string {
 /** Says which days the daily average covers and which range the change is measured from. */
 export function describeTableBasis({ range, history, comparison }: InsightsData): string {
   const average = `Averaged over ${formatDayCount(countAveragedDays(range, history))}.`;
-  if (!comparison || comparison.end <= comparison.start) {
+  if (!comparison) {
     return average;
   }
   const cutoff = comparison.end < range.start ? `, up to ${formatTime(comparison.end)}` : '';

@@ -15,8 +15,8 @@ interface ChartCardProps {
 export function ChartCard({ title, action, children }: ChartCardProps) {
   return (
     <Card style={styles.card}>
-      <View style={layout.row}>
-        <AppText role="heading" variant="cardTitle" style={layout.fill}>
+      <View style={[layout.wrap, styles.titleRow]}>
+        <AppText role="heading" variant="cardTitle" style={layout.shrink}>
           {title}
         </AppText>
         {action && <Button variant="link" style={styles.action} {...action} />}

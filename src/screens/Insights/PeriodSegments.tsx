@@ -34,8 +34,7 @@ export function PeriodSegments({ unit, onChange, onPressMore }: PeriodSegmentsPr
         <SegmentedControl label="Period" options={UNIT_OPTIONS} value={unit} onChange={onChange} />
       </View>
       <Touchable
-        aria-label="More ranges"
-        accessibilityState={{ selected: isMoreSelected }}
+        aria-label={isMoreSelected ? 'More ranges, selected' : 'More ranges'}
         onPress={onPressMore}
         style={[
           segmentStyles.segment,

@@ -11,7 +11,7 @@ export function SeriesName({ series }: { series: SeriesLabel }) {
   return (
     <View style={styles.name}>
       <ColorDot color={accent} size={9} />
-      <AppText variant="caption" style={layout.fill}>
+      <AppText variant="caption" style={layout.shrink}>
         {series.name}
       </AppText>
     </View>
@@ -22,21 +22,25 @@ interface SeriesRowProps {
   series: SeriesLabel;
   /** Muted text before the value. */
   detail?: string;
-  value: string;
+  value?: string;
 }
 
 export function SeriesRow({ series, detail, value }: SeriesRowProps) {
   return (
     <View accessible style={styles.row}>
       <SeriesName series={series} />
-      {detail !== undefined && (
-        <AppText variant="caption" color="muted" tabular>
-          {detail}
-        </AppText>
-      )}
-      <AppText variant="captionStrong" tabular style={styles.value}>
-        {value}
-      </AppText>
+      <View style={styles.figures}>
+        {detail !== undefined && (
+          <AppText variant="caption" color="muted" tabular>
+            {detail}
+          </AppText>
+        )}
+        {value !== undefined && (
+          <AppText variant="captionStrong" tabular style={styles.value}>
+            {value}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { defineStyles } from '../../hooks/useTheme';
 
-const VALUE_COLUMNS_WIDTH = 204;
+const VALUE_COLUMNS_WIDTH = 212;
 
 /** The value columns grow with the text size. They wrap below the name when it no longer fits. */
 export function useColumnStyle() {
@@ -21,4 +21,6 @@ export const useStyles = defineStyles(colors => ({
   name: { flexDirection: 'row', flexGrow: 1, flexBasis: 96 },
   values: { flexDirection: 'row', maxWidth: '100%' },
   value: { flex: 1, textAlign: 'right' },
+  // The last column holds the longest values: signed changes or cumulative totals.
+  lastValue: { flex: 1.2 },
 }));

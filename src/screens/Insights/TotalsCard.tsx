@@ -50,7 +50,7 @@ function TableRow({ summary, name, values, variant = 'caption' }: TableRowProps)
             variant={variant}
             color={isHeader ? 'muted' : 'text'}
             tabular
-            style={styles.value}
+            style={[styles.value, index === values.length - 1 && styles.lastValue]}
           >
             {value}
           </AppText>

@@ -10,7 +10,7 @@ import { formatCompactDuration, listAxisLabels } from '../../rules/insights/labe
 import type { InsightsReport, Series } from '../../rules/insights/report';
 import { describeTrend } from '../../rules/insights/summaries';
 import { ChartCard } from './ChartCard';
-import { SeriesName } from './SeriesRow';
+import { SeriesRow } from './SeriesRow';
 import { styles } from './TrendsCard.styles';
 import { useExpansion } from './useExpansion';
 import { useMeasuredWidth } from './useMeasuredWidth';
@@ -35,12 +35,10 @@ function Trend({ report, series, width }: TrendProps) {
   );
   return (
     <View accessible role="img" aria-label={describeTrend(report, series)} style={styles.trend}>
-      <View style={layout.row}>
-        <SeriesName series={series} />
-        <AppText variant="footnote" color="muted" tabular>
-          Peak {formatCompactDuration(Math.max(...series.barsMs))}
-        </AppText>
-      </View>
+      <SeriesRow
+        series={series}
+        detail={`Peak ${formatCompactDuration(Math.max(...series.barsMs))}`}
+      />
       <Svg width="100%" height={TREND_HEIGHT}>
         <Line x2={width} y1={baselineY} y2={baselineY} stroke={colors.border} />
         {areaPath !== null && <Path d={areaPath} fill={accent} fillOpacity={0.12} />}
@@ -58,7 +56,10 @@ function Trend({ report, series, width }: TrendProps) {
 export const TrendsCard = memo(function TrendsCardContent({ report }: { report: InsightsReport }) {
   const [width, handleLayout] = useMeasuredWidth();
   const limit = report.filterIds.length > 0 ? Infinity : UNFILTERED_TREND_COUNT;
-  const { visibleItems, toggleAction } = useExpansion(report.series, limit, 'trends');
+  const trendSeries = report.series.filter(
+    ({ id, totalMs }) => totalMs > 0 || report.filterIds.includes(id),
+  );
+  const { visibleItems, toggleAction } = useExpansion(trendSeries, limit, 'trends');
   const axisLabels = listAxisLabels(report.bars, report.data.barUnit);
   return (
     <ChartCard title="Trends" action={toggleAction}>
