@@ -1,6 +1,6 @@
 import type { PaperFormat } from '../../constants/invoices';
 import { MINUTE_MS } from '../../constants/time';
-import type { Invoice, InvoiceLine } from '../../types/invoices';
+import type { Invoice } from '../../types/invoices';
 import type { PrintableDocument } from '../../types/pdf';
 import { formatHoursAndMinutes } from '../format';
 import { formatBillingPeriod, formatDateKey } from '../invoices/dates';
