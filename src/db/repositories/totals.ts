@@ -1,9 +1,8 @@
 // The SQL fragments below can refer to `range_start`, `range_end` and `now`.
 import { sql, type SQL } from 'drizzle-orm';
-import { HOUR_MS } from '../../constants/time';
 import { floorToSecond } from '../../rules/calendar';
 import { getLength } from '../../rules/intervals';
-import { calculateEarnings } from '../../rules/money';
+import { getMinorUnits } from '../../rules/money';
 import type { ActivityTotals } from '../../types/insights';
 import type { Interval } from '../../types/time';
 import { buildEarnings } from '../routines/totals';
@@ -115,8 +114,7 @@ export async function sumEarnings(
   currency: string,
   now: number,
 ): Promise<ActivityTotals> {
-  // One hour at a rate of 1.00 earns one major unit.
-  const minorUnits = calculateEarnings(HOUR_MS, 100, currency);
+  const minorUnits = getMinorUnits(currency);
   const entryValue = sql.raw(
     buildEarnings(buildDuration('start_at', TRACKED_END), 'rate_cents_snapshot', minorUnits),
   );
