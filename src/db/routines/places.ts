@@ -8,7 +8,8 @@ import { IS_IDLE, IS_REOPENABLE, IS_RUNNING, NOW } from './timer';
 
 const UNIX_EPOCH_JULIAN_DAY = 2440587.5;
 const SAME_DAY_VISIT_TIMEOUT_MS = 16 * HOUR_MS;
-const LATER_DAY_VISIT_TIMEOUT_MS = 6 * HOUR_MS;
+/** Longer than a night shift, and shorter than from an evening visit to the next morning's. */
+const LATER_DAY_VISIT_TIMEOUT_MS = 9 * HOUR_MS;
 
 const EXPIRES_AT = `json_extract(value, '$.expiresAt')`;
 
@@ -30,17 +31,15 @@ function buildLocalDayNumber(instant: string): string {
   return `CAST((${instant} + NEW.utc_offset * ${MINUTE_MS}) / ${DAY_MS} AS INTEGER)`;
 }
 
-const TIMEOUT_CUTOFF = `${NOW} - iif(${buildLocalDayNumber('arrived_at')} = ${buildLocalDayNumber(NOW)},
+const VISIT_TIMEOUT = `iif(${buildLocalDayNumber('arrived_at')} = ${buildLocalDayNumber(NOW)},
   ${SAME_DAY_VISIT_TIMEOUT_MS}, ${LATER_DAY_VISIT_TIMEOUT_MS})`;
 
 /**
  * A condition on `place_visits`. A visit ends shortly after its exit, or when the clock is set back.
- * Since an exit can be missed, it also times out after its arrival and the end of its entry.
+ * Since an exit can be missed, it also times out.
  */
-const HAS_VISIT_ENDED = `(left_at <= ${NOW} - ${CONTINUE_WINDOW_MS} OR arrived_at > ${NOW}
-  OR (arrived_at <= ${TIMEOUT_CUTOFF} AND NOT EXISTS (
-    SELECT 1 FROM entries
-    WHERE deleted = 0 AND end_at > ${TIMEOUT_CUTOFF} AND entries.place_id = NEW.place_id)))`;
+const HAS_VISIT_ENDED = `(${NOW} >= left_at + ${CONTINUE_WINDOW_MS} OR ${NOW} < arrived_at
+  OR ${NOW} >= arrived_at + ${VISIT_TIMEOUT})`;
 
 /** Reopening the place's recent entry turns flapping events into one entry. */
 const ARRIVE = defineProcedure(
