@@ -61,6 +61,7 @@ export interface PlaceMapProps {
   /** The map centres on this coordinate whenever the reference changes. */
   focus: Coordinate | null;
   radiusM: number;
+  /** `#RRGGBB`. */
   color: string;
   onPinChange(coordinate: Coordinate): void;
 }

@@ -8,6 +8,7 @@ import { FieldError, FormField } from '../../components/FormField';
 import { layout } from '../../components/layout.styles';
 import { Notice } from '../../components/Notice';
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../constants/places';
+import { useActivityPalette } from '../../hooks/useActivityPalette';
 import { useDevices } from '../../hooks/useServices';
 import { getPositionProblem, type PlaceDraft, type PositionProblem } from '../../rules/placeDraft';
 import { useStyles } from './LocationFields.styles';
@@ -53,6 +54,7 @@ interface LocationFieldsProps {
 
 export function LocationFields({ control, color }: LocationFieldsProps) {
   const styles = useStyles();
+  const palette = useActivityPalette(color);
   const { PlaceMap, geolocation, settingsApp } = useDevices();
   const { field, fieldState } = useController({ control, name: 'pin' });
   const radiusM = useWatch({ control, name: 'radiusM' });
@@ -90,7 +92,7 @@ export function LocationFields({ control, color }: LocationFieldsProps) {
           pin={field.value}
           focus={focus}
           radiusM={radiusM}
-          color={color}
+          color={palette.accent}
           onPinChange={movePin}
         />
       </View>

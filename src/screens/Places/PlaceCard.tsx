@@ -36,7 +36,7 @@ export function PlaceCard({ place, isTracking, onPress }: PlaceCardProps) {
   const badge = pauseReason ? BADGES.paused : BADGES[isTracking ? 'tracking' : 'active'];
   const detail = pauseReason
     ? PAUSE_REASON_TEXTS[pauseReason]
-    : `Within ${radiusM} m · ${stopOnLeave ? 'stops' : 'keeps running'} when you leave`;
+    : `${radiusM} m · ${stopOnLeave ? 'stops when you leave' : 'runs until you stop it'}`;
   return (
     <Card
       edgeColor={activity.color}
@@ -51,13 +51,19 @@ export function PlaceCard({ place, isTracking, onPress }: PlaceCardProps) {
             {activity.path}
           </AppText>
         </View>
+      </View>
+      <View style={layout.row}>
         <View>
           <Badge {...badge} />
         </View>
+        <AppText
+          variant="captionMedium"
+          color={pauseReason ? 'warning' : 'muted'}
+          style={layout.fill}
+        >
+          {detail}
+        </AppText>
       </View>
-      <AppText variant="captionMedium" color={pauseReason ? 'warning' : 'muted'}>
-        {detail}
-      </AppText>
     </Card>
   );
 }
