@@ -37,10 +37,11 @@ export function useNotificationPress(): (notification: PlannedNotification) => v
 
   return useCallback(
     notification => {
-      const screen = notification.kind === 'nudge' ? 'Goals' : 'Track';
-      navigation.navigate('Tabs', { screen }, { pop: true });
       if (notification.kind === 'reminder') {
         offerStart(notification).catch(reportError);
+      } else {
+        const screen = notification.kind === 'nudge' ? 'Goals' : 'Track';
+        navigation.navigate('Tabs', { screen }, { pop: true });
       }
     },
     [navigation, offerStart, reportError],

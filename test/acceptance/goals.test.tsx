@@ -192,12 +192,14 @@ test('a tap does not wait for a replan', async () => {
   expect(getTile('Commute')).not.toBeSelected();
 });
 
-test('pressing a nudge opens Goals', async () => {
+test('a nudge that launches the app opens Goals', async () => {
   await launchWithLimit();
   await logCommute('08:00', '08:31');
+  await app.terminate();
   const { notifications } = app.devices;
 
-  await runAndFlush(() => notifications.pressNotification(notifications.listDelivered()[0]));
+  notifications.pressNotification(notifications.listDelivered()[0]);
+  await relaunchApp();
 
   expect(screen.getByText('1m over your limit')).toBeOnTheScreen();
 });

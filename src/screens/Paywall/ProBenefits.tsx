@@ -31,7 +31,10 @@ export function ProBenefits() {
           subtitle="Subcategories and unlimited groups"
         />
       </ListSection>
-      <ListSection title="Always free" footnote="If Pro ends, all your data stays viewable.">
+      <ListSection
+        title="Always free"
+        footnote="If Pro ends, all your data stays viewable. You can change or cancel a subscription in your iPhone’s Settings."
+      >
         <ListRow
           icon={ChartPie}
           title="Every chart and your full history"
