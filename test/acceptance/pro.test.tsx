@@ -240,6 +240,12 @@ describe('check 11: after the subscription has expired', () => {
     expect(getButton(/^Consulting, 1h 30m/)).toBeOnTheScreen();
   });
 
+  test('the charts are viewable', async () => {
+    await openTab('Insights');
+
+    expect(screen.getByLabelText('Ring chart of 1h 30m: Consulting 100%.')).toBeOnTheScreen();
+  });
+
   test('the rate field is locked', async () => {
     await runAndFlush(() => fireEvent(getTile('Consulting'), 'longPress'));
 

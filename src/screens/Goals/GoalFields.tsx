@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ActivitySelect } from '../../components/ActivitySelect';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { FormField } from '../../components/FormField';
+import { FieldError, FormField } from '../../components/FormField';
 import { layout } from '../../components/layout.styles';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
@@ -127,7 +127,7 @@ export function TargetField({ control }: GoalFieldProps) {
   const [period, direction] = useWatch({ control, name: ['period', 'direction'] });
   const label = direction === 'atLeast' ? 'Target' : 'Limit';
   return (
-    <FormField label={label} error={fieldState.error?.message}>
+    <FormField label={label}>
       <TextField
         ref={field.ref}
         label={label}
@@ -140,6 +140,7 @@ export function TargetField({ control }: GoalFieldProps) {
         autoCorrect={false}
         selectTextOnFocus
       />
+      <FieldError message={fieldState.error?.message} />
       <View role="radiogroup" aria-label="Suggested times" style={layout.wrap}>
         {SUGGESTED_DURATIONS[period].map(duration => (
           <Chip
