@@ -68,13 +68,13 @@ export interface ExportFilter {
   activityIds: string[];
 }
 
-/** A tuple of short numbers, because the cost of an export is mostly the size of its JSON. */
-export type ExportRow = [
-  startSeconds: number,
-  spanSeconds: number,
-  pausedSeconds: number,
-  startUtcOffset: number,
-  endUtcOffset: number,
-  activityId: string,
-  note: string,
-];
+/** Entries as parallel arrays, which SQLite and `JSON.parse` build faster than one value per row. */
+export interface ExportColumns {
+  activityIds: string[];
+  startSeconds: number[];
+  spanSeconds: number[];
+  pausedSeconds: number[];
+  startUtcOffsets: number[];
+  endUtcOffsets: number[];
+  notes: string[];
+}

@@ -1,6 +1,6 @@
 import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import { MAX_TIMESTAMP } from '../../constants/time';
-import type { ExportRow } from '../../types/csv';
+import type { ExportColumns } from '../../types/csv';
 import type { Entry } from '../../types/records';
 import type { Interval } from '../../types/time';
 import { entries, SPAN_LIMITS } from '../schema/entries';
@@ -41,12 +41,17 @@ export async function getHistoryRange(session: Session): Promise<Interval> {
 }
 
 /** Lists the scope's stopped entries, unordered. */
-export function listExportRows(session: Session, scope: ExportScope): Promise<ExportRow[]> {
+export function selectExportColumns(session: Session, scope: ExportScope): Promise<ExportColumns> {
   return selectJson(
     session,
-    sql`SELECT json_group_array(json_array(
-        start_at / 1000, (end_at - start_at) / 1000, paused_ms / 1000,
-        start_utc_offset, coalesce(end_utc_offset, start_utc_offset), activity_id, note))
+    sql`SELECT json_object(
+        'activityIds', json_group_array(activity_id),
+        'startSeconds', json_group_array(start_at / 1000),
+        'spanSeconds', json_group_array((end_at - start_at) / 1000),
+        'pausedSeconds', json_group_array(paused_ms / 1000),
+        'startUtcOffsets', json_group_array(start_utc_offset),
+        'endUtcOffsets', json_group_array(coalesce(end_utc_offset, start_utc_offset)),
+        'notes', json_group_array(note))
       ${buildScopeClauses(scope)} AND end_at IS NOT NULL`,
   );
 }

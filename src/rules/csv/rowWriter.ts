@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '../../constants/time';
-import type { ExportRow } from '../../types/csv';
+import type { ExportColumns } from '../../types/csv';
 import type { Catalog } from '../catalog';
 import { memoize } from '../memoize';
 import { toIsoString } from '../records/fields';
@@ -14,16 +14,24 @@ function formatClock(minutes: number): string {
   return toIsoString(minutes * MINUTE_MS).slice(11, 16);
 }
 
-/** Returns a function that formats one line. Its parts are cached, since `Date` is slow per row. */
+/**
+ * Returns a function that formats entries as lines, ordered by start. The parts of a line are cached
+ * with their delimiters, since `Date` and concatenation are slow per row.
+ */
 export function createRowFormatter(catalog: Catalog) {
-  const formatActivity = memoize((id: string) => encodeTextCell(encodeActivityPath(catalog, id)));
+  const formatActivity = memoize(
+    (id: string) => `${encodeTextCell(encodeActivityPath(catalog, id))},`,
+  );
   const formatDay = memoize((dayIndex: number) => toIsoString(dayIndex * DAY_MS).slice(0, 10));
   const formatMinuteOfDay = memoize((minutes: number) => `T${formatClock(minutes)}:`);
   const listSecondsWithOffset = memoize((utcOffset: number) => {
     const offset = (utcOffset < 0 ? '-' : '+') + formatClock(Math.abs(utcOffset));
-    return Array.from({ length: 60 }, (_, second) => String(second).padStart(2, '0') + offset);
+    return Array.from(
+      { length: 60 },
+      (_, second) => `${String(second).padStart(2, '0')}${offset},`,
+    );
   });
-  const formatMinutes = memoize((seconds: number) => (seconds / 60).toFixed(2));
+  const formatMinutes = memoize((seconds: number) => `${(seconds / 60).toFixed(2)},`);
 
   function formatTimestamp(epochSeconds: number, utcOffset: number): string {
     const epochMinutes = Math.floor(epochSeconds / 60);
@@ -36,12 +44,24 @@ export function createRowFormatter(catalog: Catalog) {
     );
   }
 
-  return function formatRow(row: ExportRow): string {
-    const [startSeconds, spanSeconds, pausedSeconds, startOffset, endOffset, activityId, note] =
-      row;
-    const start = formatTimestamp(startSeconds, startOffset);
-    const end = formatTimestamp(startSeconds + spanSeconds, endOffset);
-    const minutes = formatMinutes(spanSeconds - pausedSeconds);
-    return `${formatActivity(activityId)},${start},${end},${minutes},${encodeTextCell(note)}\r\n`;
+  function formatRow(columns: ExportColumns, index: number): string {
+    const startSeconds = columns.startSeconds[index]!;
+    const spanSeconds = columns.spanSeconds[index]!;
+    return (
+      formatActivity(columns.activityIds[index]!) +
+      formatTimestamp(startSeconds, columns.startUtcOffsets[index]!) +
+      formatTimestamp(startSeconds + spanSeconds, columns.endUtcOffsets[index]!) +
+      formatMinutes(spanSeconds - columns.pausedSeconds[index]!) +
+      `${encodeTextCell(columns.notes[index]!)}\r\n`
+    );
+  }
+
+  return function formatRows(columns: ExportColumns): string {
+    const { startSeconds } = columns;
+    return startSeconds
+      .map((_, index) => index)
+      .sort((a, b) => startSeconds[a]! - startSeconds[b]!)
+      .map(index => formatRow(columns, index))
+      .join('');
   };
 }

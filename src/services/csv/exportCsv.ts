@@ -2,7 +2,7 @@ import { BYTE_ORDER_MARK } from '../../constants/files';
 import { getCatalog } from '../../db/repositories/catalog';
 import {
   getHistoryRange,
-  listExportRows,
+  selectExportColumns,
   summarizeExport,
   type ExportScope,
 } from '../../db/repositories/csv';
@@ -35,13 +35,11 @@ export function buildCsvFile({ database }: Services, filter: ExportFilter): Prom
   return database.read(async (session, now) => {
     const catalog = await getCatalog(session);
     const { range, activityIds } = toScope(catalog, filter);
-    const formatRow = createRowFormatter(catalog);
+    const formatRows = createRowFormatter(catalog);
     const chunks = [BYTE_ORDER_MARK + HEADER_LINE];
     // One query per month keeps each step short enough for the screen to respond in between.
     for (const month of splitIntoPeriods(range ?? (await getHistoryRange(session)), 'month')) {
-      const rows = await listExportRows(session, { range: month, activityIds });
-      rows.sort((a, b) => a[0] - b[0]);
-      chunks.push(rows.map(formatRow).join(''));
+      chunks.push(formatRows(await selectExportColumns(session, { range: month, activityIds })));
     }
     return { name: buildFileName(filter, now), chunks };
   });
