@@ -51,13 +51,22 @@ test.each([
   ['a totals block', buildCsv(ROW, '', 'Totals', 'Reading,45.5')],
   ['a summary table', buildCsv(ROW, '', 'Activity,Duration,%', 'Reading,00:45,100')],
   ['columns in another order and case', 'NOTE,Duration Minutes,END,START,Activity\n"a, b",45.5,2026-02-27 10:00,2026-02-27 09:00,Reading'],
-  ['a second header with other columns', `note,end,start,activity\n${buildCsv(ROW)}`],
+  ['a title that has From and To', `From,2026-02-01,To,2026-02-28\n${buildCsv(ROW)}`],
   ['a space after each comma', 'activity, start, end, duration_minutes, note\nReading, 2026-02-27 09:00, 2026-02-27 10:00, 45.5, "a, b"'],
   ['one date column', 'Date,Activity,From,To,duration_minutes,Note\n2026-02-27,Reading,9:00,10:00,45.5,"a, b"'],
   ['midnight in the date column', 'Date,Activity,From,To,duration_minutes,Note\n2026-02-27 00:00:00,Reading,9:00,10:00,45.5,"a, b"'],
   ['times in the date columns', 'Activity,Start date,Stop date,duration_minutes,Note\n' + ROW],
 ])('a file with %s gives the same result', async (_name, text) => {
   expect(await importIntoEmptyDatabase(text)).toMatchObject({ entries: [ENTRY], skipped: [] });
+});
+
+test('a second header applies to the rows below it', async () => {
+  const text = buildCsv(
+    ROW,
+    'note,start,end,duration_minutes,activity',
+    '"a, b",2026-02-27 09:00,2026-02-27 10:00,45.5,Reading',
+  );
+  expect((await importIntoEmptyDatabase(text)).entries).toEqual([ENTRY, ENTRY]);
 });
 
 describe('dates and times', () => {

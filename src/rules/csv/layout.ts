@@ -39,10 +39,6 @@ function readSample(text: string, delimiter: string): Sample {
   return { delimiter, rows };
 }
 
-function isKnownHeader({ cells }: SampleRow): boolean {
-  return hasTimeColumns(matchColumns(cells));
-}
-
 function isDataRow({ cells }: SampleRow): boolean {
   return cells.filter(isTimeText).length >= 2;
 }
@@ -63,6 +59,19 @@ function buildLayout({ delimiter, rows }: Sample, { line, cells }: SampleRow): C
     columns,
     isMapped: hasTimeColumns(columns) && isActivitySettled,
   };
+}
+
+/** A title such as "From, 1 May, To, 31 May" also matches, so the last match above the data wins. */
+function findKnownHeader({ rows }: Sample): SampleRow | undefined {
+  let header: SampleRow | undefined;
+  for (const row of rows) {
+    if (hasTimeColumns(matchColumns(row.cells))) {
+      header = row;
+    } else if (header && isDataRow(row)) {
+      break;
+    }
+  }
+  return header;
 }
 
 /** Returns the first row above the data that is as wide as it, or else an unnamed header. */
@@ -86,7 +95,7 @@ export function detectLayout(text: string): CsvLayout {
     readSample(text, delimiter),
   );
   for (const sample of samples) {
-    const header = sample.rows.find(isKnownHeader);
+    const header = findKnownHeader(sample);
     if (header) {
       return buildLayout(sample, header);
     }

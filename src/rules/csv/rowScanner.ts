@@ -67,7 +67,7 @@ export function createRowScanner(layout: CsvLayout) {
     }
     // Concatenated exports each have a header.
     const nextColumns = matchColumns(cells);
-    if (hasTimeColumns(nextColumns)) {
+    if (hasTimeColumns(nextColumns) && nextColumns.activity !== undefined) {
       columns = nextColumns;
       header = cells;
       return true;
