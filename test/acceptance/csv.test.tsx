@@ -138,6 +138,7 @@ describe('import', () => {
     await pressButton('Cancel');
     await runAndFlush(releaseDatabase);
     expect(screen.getByText('Ready to import')).toBeVisible();
+    expect(screen.getByText(/^Import cancelled/)).toBeOnTheScreen();
     expect(await listEntries(app.services)).toEqual([]);
   });
 

@@ -55,6 +55,15 @@ export function CsvExportScreen() {
       headerContent={<EntryFigures summary={summary} />}
       footer={
         <>
+          {summary?.entryCount === 0 && (
+            <Notice
+              message={
+                hasRange || activityIds.length > 0
+                  ? 'No entries match. Choose other dates or activities.'
+                  : 'There’s nothing to export yet. Track or log some time first.'
+              }
+            />
+          )}
           {status === 'failed' && (
             <Notice
               tone="error"
@@ -101,15 +110,6 @@ export function CsvExportScreen() {
           onChange={setActivityIds}
         />
       </FormField>
-      {summary?.entryCount === 0 && (
-        <Notice
-          message={
-            hasRange || activityIds.length > 0
-              ? 'No entries match. Choose other dates or activities.'
-              : 'There’s nothing to export yet. Track or log some time first.'
-          }
-        />
-      )}
     </StackScreen>
   );
 }

@@ -1,5 +1,12 @@
 import { HeaderFigures } from '../../components/Header';
+import { HOUR_MS } from '../../constants/time';
 import { formatDuration } from '../../rules/format';
+
+/** From 1,000 hours the minutes are omitted, so that the figure fits one line. */
+function formatTotal(totalMs: number): string {
+  const hours = Math.floor(totalMs / HOUR_MS);
+  return hours < 1000 ? formatDuration(totalMs) : `${hours.toLocaleString()}h`;
+}
 
 /** The header panel of a set of entries. Shows dashes while `summary` is loading. */
 export function EntryFigures({ summary }: { summary?: { entryCount: number; totalMs: number } }) {
@@ -10,7 +17,7 @@ export function EntryFigures({ summary }: { summary?: { entryCount: number; tota
           label: summary?.entryCount === 1 ? 'Entry' : 'Entries',
           value: summary ? summary.entryCount.toLocaleString() : '–',
         },
-        { label: 'Total time', value: summary ? formatDuration(summary.totalMs) : '–' },
+        { label: 'Total time', value: summary ? formatTotal(summary.totalMs) : '–' },
       ]}
     />
   );

@@ -16,12 +16,21 @@ export interface TaskStatus {
 
 interface ImportFrameProps extends TaskStatus {
   action?: ButtonProps;
+  /** Shown above `action`. */
+  secondaryButton?: ReactNode;
   summary?: ImportSummary;
   children: ReactNode;
 }
 
 /** The frame of every import step. An error is shown beside the action, so it is always in view. */
-export function ImportFrame({ action, summary, isBusy, errorMessage, children }: ImportFrameProps) {
+export function ImportFrame({
+  action,
+  secondaryButton,
+  summary,
+  isBusy,
+  errorMessage,
+  children,
+}: ImportFrameProps) {
   return (
     <StackScreen
       title="Import CSV"
@@ -30,6 +39,7 @@ export function ImportFrame({ action, summary, isBusy, errorMessage, children }:
         (action || errorMessage) && (
           <>
             {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
+            {secondaryButton}
             {action && <Button {...action} isBusy={isBusy} />}
           </>
         )

@@ -27,6 +27,17 @@ export function ResultStep({
     <ImportFrame
       summary={summary}
       errorMessage={errorMessage}
+      secondaryButton={
+        changeId !== null && (
+          <Button
+            label="Undo import"
+            variant="destructive"
+            icon={Undo2}
+            isBusy={isBusy}
+            onPress={() => onUndo(changeId)}
+          />
+        )
+      }
       action={{ label: 'Done', disabled: isBusy, onPress: navigation.goBack }}
     >
       <StepHeading
@@ -34,15 +45,6 @@ export function ResultStep({
         hint="Your Timeline and Insights are up to date."
       />
       <ImportCounts summary={summary} skipped={skipped} />
-      {changeId !== null && (
-        <Button
-          label="Undo import"
-          variant="destructive"
-          icon={Undo2}
-          isBusy={isBusy}
-          onPress={() => onUndo(changeId)}
-        />
-      )}
     </ImportFrame>
   );
 }
