@@ -79,6 +79,19 @@ test('"Today" returns from an earlier period', async () => {
   expect(screen.getByText('1h 30m · 30m behind last week')).toBeVisible();
 });
 
+test('the title changes only once the charts of the new period have loaded', async () => {
+  const { services } = await openInsights(addHistory);
+  let releaseDatabase;
+  services.database.read(() => new Promise(resolve => (releaseDatabase = resolve)));
+
+  await pressButton('Previous week');
+  const titleWhileLoading = screen.queryByText('Last week');
+  await runAndFlush(releaseDatabase);
+
+  expect(titleWhileLoading).toBeNull();
+  expect(screen.getByText('Last week')).toBeVisible();
+});
+
 test('the figures of a bar lead to its Timeline', async () => {
   await openInsights(addHistory);
   await pressButton('Previous week');

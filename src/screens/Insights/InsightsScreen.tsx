@@ -60,6 +60,8 @@ export function InsightsScreen({ navigation }: TabProps<'Insights'>) {
     weekStartsOn: data?.weekStartsOn ?? WEEK_STARTS_ON.defaultValue,
     history: data?.history ?? { start: now, end: now + 1 },
   };
+  // While `period` loads, the previous charts stay on screen, so their title must stay too.
+  const displayedPeriod = report?.data.period ?? period;
   const range = getPeriodRange(period, context);
   const unit = period.kind === 'allTime' || period.kind === 'custom' ? undefined : period.kind;
   const isPast = range.end <= now;
@@ -103,7 +105,7 @@ export function InsightsScreen({ navigation }: TabProps<'Insights'>) {
         }
       />
       <PeriodStepper
-        {...describePeriod(period, context)}
+        {...describePeriod(displayedPeriod, context)}
         unitName={unit ?? 'period'}
         canStepBack={period.kind !== 'allTime'}
         canStepForward={isPast}
