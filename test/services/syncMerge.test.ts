@@ -6,6 +6,7 @@ import { deleteActivity } from '../../src/services/activities/lifecycle';
 import { restoreBackup, takeSnapshot } from '../../src/services/backups/restore';
 import { loadSnapshots, readSnapshot } from '../../src/services/backups/snapshots';
 import { deleteEntries, editEntry } from '../../src/services/entries';
+import { voidInvoice } from '../../src/services/invoices/lifecycle';
 import {
   dismissConflict,
   listEntryConflicts,
@@ -14,7 +15,8 @@ import {
 import { loadTimelineDay } from '../../src/services/timeline';
 import { pauseTimer, startTimer, stopTimer } from '../../src/services/timer';
 import { undoChange } from '../../src/services/undo';
-import { addActivity, addEntry, listEntries, runAtTime } from '../harness/services';
+import { addInvoice } from '../harness/invoices';
+import { addActivity, addEntry, grantPro, listEntries, runAtTime } from '../harness/services';
 import { interceptOnce, openSyncedPhones, syncPhones } from '../harness/sync';
 import { parseInterval, parseTime } from '../harness/time';
 
@@ -208,6 +210,34 @@ describe('two timers', () => {
     await expect(restoreConflictVersion(second, conflict.id)).rejects.toThrow(
       'Stop your current timer first',
     );
+  });
+});
+
+describe('an invoiced entry', () => {
+  let invoice, billedEntryId;
+
+  beforeEach(async () => {
+    await grantPro(first);
+    const billedActivityId = await addActivity(first, 'Design', { hourlyRate: '60' });
+    billedEntryId = await addEntry(first, billedActivityId, '02:00', '02:30');
+    await syncPhones(first, second);
+    invoice = await addInvoice(first);
+  });
+
+  test('stays billed after a later edit that was unaware of the invoice', async () => {
+    await runAtTime(second, '09:00', editEntry, billedEntryId, { note: 'Logo' });
+    await syncPhones(first, second, first);
+
+    await expectLatestEntries({ note: 'Logo', invoiceId: invoice.id });
+  });
+
+  test('stays released after a later edit that was unaware of the voiding', async () => {
+    await syncPhones(first, second);
+    await voidInvoice(first, invoice.id);
+    await runAtTime(second, '09:00', editEntry, billedEntryId, { note: 'Logo' });
+    await syncPhones(first, second, first);
+
+    await expectLatestEntries({ note: 'Logo', invoiceId: null });
   });
 });
 

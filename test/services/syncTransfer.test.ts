@@ -1,7 +1,9 @@
+import { loadSampleData } from '../../dev/sampleData/loadSampleData';
 import { MINUTE_MS } from '../../src/constants/time';
 import { upsertRecords } from '../../src/db/repositories/records';
 import { quarantineRecord } from '../../src/db/repositories/syncState';
 import { getActivity } from '../../src/rules/catalog';
+import { RECORD_KINDS } from '../../src/rules/records/serialization';
 import { CURRENCY, WEEK_STARTS_ON } from '../../src/rules/settings';
 import { CloudError } from '../../src/rules/sync/failures';
 import { editEntry, insertLoggedEntry } from '../../src/services/entries';
@@ -9,7 +11,14 @@ import { loadSetting, saveSetting } from '../../src/services/settings';
 import { listEntryConflicts } from '../../src/services/sync/conflicts';
 import { confirmUpload, loadSyncSummary } from '../../src/services/sync/controls';
 import { loadTimelineDay } from '../../src/services/timeline';
-import { addActivity, addEntry, grantPro, listEntries, runAtTime } from '../harness/services';
+import {
+  addActivity,
+  addEntry,
+  grantPro,
+  listEntries,
+  listLiveRecords,
+  runAtTime,
+} from '../harness/services';
 import {
   getCloudEnvelope,
   interceptOnce,
@@ -40,6 +49,10 @@ async function addEntries(phone, entryCount) {
   await phone.database.write(session => upsertRecords(session, 'entry', entries));
 }
 
+function sortById(records) {
+  return records.sort((a, b) => a.id.localeCompare(b.id));
+}
+
 function recordProgress(phone) {
   const reports = [];
   phone.sync.subscribe(({ progress }) => progress && reports.push(progress));
@@ -66,6 +79,17 @@ describe('a first sync', () => {
 
     expect(await loadSetting(first, definition)).toBe(value);
     expect(await loadSetting(newPhone, definition)).toBe(value);
+  });
+
+  test('every kind of record in the sample data arrives unchanged', async () => {
+    await loadSampleData(first, 70);
+    await syncPhones(first, second);
+
+    for (const kind of RECORD_KINDS) {
+      const records = await listLiveRecords(first, kind);
+      const expectedRecords = records.filter(record => record.source !== 'health');
+      expect(sortById(await listLiveRecords(second, kind))).toEqual(sortById(expectedRecords));
+    }
   });
 
   test('an upload reports its progress per batch', async () => {
