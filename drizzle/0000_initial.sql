@@ -59,7 +59,7 @@ CREATE TABLE `entries` (
 	CONSTRAINT "entries_duration_not_negative" CHECK(end_at IS NULL OR end_at - start_at >= paused_ms)
 );
 --> statement-breakpoint
-CREATE INDEX `entries_unsent` ON `entries` (`id`) WHERE unsent = 1 AND source <> 'health';--> statement-breakpoint
+CREATE INDEX `entries_unsent` ON `entries` (start_at,`id`) WHERE unsent = 1 AND source <> 'health';--> statement-breakpoint
 CREATE UNIQUE INDEX `entries_single_running` ON `entries` (`deleted`) WHERE end_at IS NULL AND deleted = 0;--> statement-breakpoint
 CREATE INDEX `entries_by_span` ON `entries` (`span_limit`,`start_at`,`end_at`,`paused_ms`,`activity_id`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `entries_by_end` ON `entries` (`end_at`) WHERE deleted = 0;--> statement-breakpoint

@@ -1,7 +1,8 @@
 // The sync state of the rows in the record tables.
 import { getTableName, sql } from 'drizzle-orm';
+import { MAX_TIMESTAMP } from '../../constants/time';
 import { RECORD_KINDS, type StoredRecord } from '../../rules/records/serialization';
-import type { RecordKind } from '../../types/records';
+import type { BaseRecord, Entry, RecordKind } from '../../types/records';
 import { RECORD_TABLES } from '../recordTables';
 import { IS_RUNNING } from '../routines/timer';
 import { isPendingUpload } from '../schema/recordColumns';
@@ -61,28 +62,38 @@ export function countPendingRecords(session: Session): Promise<Record<RecordKind
   return selectJson(session, sql`SELECT json_object(${sql.join(members, sql`, `)})`);
 }
 
-/** Lists pending records in id order, starting after `afterId`. Excludes the running entry. */
+/** Lists pending records in id order, starting after `previous`. */
 export function listPendingRecords(
   session: Session,
-  kind: RecordKind,
-  afterId: string,
+  kind: Exclude<RecordKind, 'entry'>,
+  previous: BaseRecord | undefined,
   limit: number,
 ) {
-  const exclusion = sql.raw(kind === 'entry' ? `AND NOT (${IS_RUNNING})` : '');
   return selectRecords(
     session,
     kind,
-    sql`WHERE ${matchPendingRows(kind)} AND id > ${afterId} ${exclusion} ORDER BY id LIMIT ${limit}`,
+    sql`WHERE ${matchPendingRows(kind)} AND id > ${previous?.id ?? ''} ORDER BY id LIMIT ${limit}`,
   );
 }
 
-/** Lists the running entry, if it is pending and its id follows `afterId`. */
-export function listPendingRunningEntries(session: Session, afterId: string) {
+/** Lists pending entries in start order, starting after `previous`. Excludes the running entry. */
+export function listPendingEntries(session: Session, previous: Entry | undefined, limit: number) {
+  const { start, id } = previous ?? { start: -MAX_TIMESTAMP, id: '' };
+  return selectRecords(
+    session,
+    'entry',
+    sql`WHERE ${matchPendingRows('entry')} AND NOT (${sql.raw(IS_RUNNING)})
+      AND (start_at, id) > (${start}, ${id}) ORDER BY start_at, id LIMIT ${limit}`,
+  );
+}
+
+/** Lists the running entry, if it is pending and is not `previous`. */
+export function listPendingRunningEntries(session: Session, previous: Entry | undefined) {
   return selectRecords(
     session,
     'entry',
     sql`INDEXED BY entries_single_running
-      WHERE ${sql.raw(IS_RUNNING)} AND ${matchPendingRows('entry')} AND id > ${afterId}`,
+      WHERE ${sql.raw(IS_RUNNING)} AND ${matchPendingRows('entry')} AND id <> ${previous?.id ?? ''}`,
   );
 }
 

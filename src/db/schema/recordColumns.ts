@@ -29,6 +29,13 @@ export function isPendingUpload(tableName: string): SQL {
   return tableName === 'entries' ? sql`unsent = 1 AND source <> 'health'` : sql`unsent = 1`;
 }
 
+/**
+ * Indexes the pending rows in upload order. Entries go by start: in the random order of their ids,
+ * each one would dirty a different page of every index on the receiving phone.
+ */
 export function createUnsentIndex(tableName: string, idColumn: SQLiteColumn) {
-  return index(`${tableName}_unsent`).on(idColumn).where(isPendingUpload(tableName));
+  const builder = index(`${tableName}_unsent`);
+  const orderedIndex =
+    tableName === 'entries' ? builder.on(sql`start_at`, idColumn) : builder.on(idColumn);
+  return orderedIndex.where(isPendingUpload(tableName));
 }

@@ -1,6 +1,7 @@
 import {
   countPendingRecords,
   getRowSyncStates,
+  listPendingEntries,
   listPendingRecords,
   listPendingRunningEntries,
   saveCloudVersions,
@@ -113,12 +114,12 @@ export async function pushChanges(context: SyncContext): Promise<PushCounts> {
 
   async function pushBatches<Kind extends RecordKind>(
     kind: Kind,
-    listBatch: (session: Session, afterId: string) => Promise<StoredRecord<Kind>[]>,
+    listBatch: (session: Session, previous?: StoredRecord<Kind>) => Promise<StoredRecord<Kind>[]>,
   ) {
     let records: StoredRecord<Kind>[] = [];
     do {
-      const afterId = records.at(-1)?.id ?? '';
-      records = await database.read(session => listBatch(session, afterId));
+      const previous = records.at(-1);
+      records = await database.read(session => listBatch(session, previous));
       if (records.length === 0) {
         return;
       }
@@ -133,16 +134,18 @@ export async function pushChanges(context: SyncContext): Promise<PushCounts> {
     } while (records.length === batchSize);
   }
 
-  for (const kind of RECORD_KINDS) {
-    if (pendingCounts[kind] > 0) {
-      await pushBatches(kind, (session, afterId) =>
-        listPendingRecords(session, kind, afterId, batchSize),
+  for (const kind of RECORD_KINDS.filter(candidate => pendingCounts[candidate] > 0)) {
+    if (kind === 'entry') {
+      await pushBatches(kind, (session, previous) =>
+        listPendingEntries(session, previous, batchSize),
+      );
+      // The running entry goes last, so that other phones see the previous timer stop first.
+      await pushBatches(kind, listPendingRunningEntries);
+    } else {
+      await pushBatches(kind, (session, previous) =>
+        listPendingRecords(session, kind, previous, batchSize),
       );
     }
-  }
-  // The running entry goes last, so that other phones see the previous timer stop first.
-  if (pendingCounts.entry > 0) {
-    await pushBatches('entry', listPendingRunningEntries);
   }
   return totals;
 }
