@@ -165,8 +165,8 @@ describe('at the bounds of rollup buckets', () => {
   // Bucket 0 starts on a whole second, and the buckets before it have negative timestamps.
   const instant = fc
     .tuple(
-      fc.integer({ min: -4, max: 4 }),
-      fc.oneof(fc.integer({ min: -1, max: 1 }), fc.integer({ min: -500_000, max: 500_000 })),
+      fc.integer({ min: -8, max: 8 }),
+      fc.oneof(fc.integer({ min: -1, max: 1 }), fc.integer({ min: -250_000, max: 250_000 })),
     )
     .map(
       ([bucket, seconds]) => (Math.round((bucket * BUCKET_MS) / SECOND_MS) + seconds) * SECOND_MS,

@@ -22,7 +22,7 @@ interface Measure {
 }
 
 /** Below this length, the rollup saves less than its larger statement costs to prepare. */
-const MIN_ROLLUP_RANGE_MS = 2 * BUCKET_MS;
+const MIN_ROLLUP_RANGE_MS = 4 * BUCKET_MS;
 
 const RANGE_START = sql.raw('range_start');
 const RANGE_END = sql.raw('range_end');

@@ -1,8 +1,8 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** `start_at >> BUCKET_SHIFT` is an entry's bucket. Unlike division, a shift floors before 1970. */
-export const BUCKET_SHIFT = 30;
-/** About 12.4 days. Buckets are counted from the epoch, so they are the same in every time zone. */
+export const BUCKET_SHIFT = 29;
+/** About 6.2 days. Buckets are counted from the epoch, so they are the same in every time zone. */
 export const BUCKET_MS = 2 ** BUCKET_SHIFT;
 
 /**

@@ -1,6 +1,6 @@
 // Chart geometry, in points. This is the only module that imports d3.
 import { scaleBand, scaleLinear, scaleQuantile } from 'd3-scale';
-import { arc, area, curveMonotoneX, line, pie } from 'd3-shape';
+import { arc, curveMonotoneX, line, pie } from 'd3-shape';
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 
 export const AXIS_FONT_SIZE = 11;
@@ -124,10 +124,11 @@ export function computeTrendPaths(
     .map((value, index): [number, number] => [xScale(index), yScale(value)]);
   const finishedPoints = isUnfinished ? points.slice(0, -1) : points;
   const baselineY = yScale(0);
+  const linePath = line().curve(curveMonotoneX)(finishedPoints);
   return {
     baselineY,
-    linePath: line().curve(curveMonotoneX)(finishedPoints),
-    areaPath: area().curve(curveMonotoneX).y0(baselineY)(finishedPoints),
+    linePath,
+    areaPath: linePath && `${linePath}V${baselineY}H${TREND_INSET}Z`,
     unfinishedPath: isUnfinished ? line()(points.slice(-2)) : null,
     lastPoint: points.at(-1),
   };
