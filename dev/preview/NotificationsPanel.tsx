@@ -19,7 +19,7 @@ export function NotificationsPanel({
   center,
 }: PanelProps & { center: NotificationCenter }) {
   const [pending, setPending] = useState<PlannedNotification[]>([]);
-  const { permission, settingsOpenCount } = center;
+  const { permission } = center;
   const now = services.devices.clock.getTime();
 
   useEffect(() => {
@@ -43,7 +43,6 @@ export function NotificationsPanel({
         initialValue={permission}
         onChange={changePermission}
       />
-      {settingsOpenCount > 0 && <span>iOS Settings opened: {settingsOpenCount}</span>}
       {center.listDelivered().map((notification, index) => (
         <PanelButton
           key={index}

@@ -1,21 +1,39 @@
 import type { Devices, DeviceViews } from '../types/devices';
+import { backgroundTasks } from './backgroundTasks';
+import { calendarStore } from './calendarStore';
+import { cloud } from './cloud';
+import { connectivity } from './connectivity';
 import { databaseFiles } from './databaseFiles';
 import { DateTimePicker } from './DateTimePicker';
-import { goalsDevices } from './slots/goals';
-import { csvDevices } from './slots/csv';
-import { syncDevices } from './slots/sync';
-import { extensionsDevices } from './slots/extensions';
-import { invoicesDevices } from './slots/invoices';
-import { automationDevices } from './slots/automation';
+import { extensions } from './extensions';
+import { filePicker } from './filePicker';
+import { fileSharer } from './fileSharer';
+import { geolocation } from './geolocation';
+import { healthStore } from './healthStore';
+import { notifications } from './notifications';
+import { pdfSharer } from './pdfSharer';
+import { PlaceMap } from './PlaceMap';
+import { regionMonitor } from './regionMonitor';
+import { settingsApp } from './settingsApp';
+import { Slider } from './Slider';
 
 export const iphoneDevices: Devices & DeviceViews = {
   clock: { getTime: Date.now },
   databaseFiles,
+  backgroundTasks,
+  calendarStore,
+  cloud,
+  connectivity,
+  extensions,
+  filePicker,
+  fileSharer,
+  geolocation,
+  healthStore,
+  notifications,
+  pdfSharer,
+  regionMonitor,
+  settingsApp,
   DateTimePicker,
-  ...goalsDevices,
-  ...csvDevices,
-  ...syncDevices,
-  ...extensionsDevices,
-  ...invoicesDevices,
-  ...automationDevices,
+  PlaceMap,
+  Slider,
 };

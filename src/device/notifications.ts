@@ -6,7 +6,6 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
-import { Linking } from 'react-native';
 import { SECOND_MS } from '../constants/time';
 import { createEventChannel } from '../rules/eventChannel';
 import type { Notifications, PlannedNotification } from '../types/notifications';
@@ -58,8 +57,6 @@ export const notifications: Notifications = {
   async requestPermission() {
     await notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false });
   },
-  // Notifee's `openNotificationSettings` does nothing on iOS.
-  openSettings: () => Linking.openSettings(),
   async listPending() {
     const requests = await notifee.getTriggerNotifications();
     return requests.map(request => decodeNotification(request.notification));

@@ -1,19 +1,21 @@
+import { startSnapshotWorker } from './backups/snapshots';
 import type { Services } from './context';
-import { goalsWorkers } from './slots/goals';
-import { syncWorkers } from './slots/sync';
-import { extensionsWorkers } from './slots/extensions';
-import { automationWorkers } from './slots/automation';
-import { backupsWorkers } from './slots/backups';
+import { startEntitlementWorker } from './entitlementWorker';
+import { startExtensionsWorker } from './extensions/extensionsWorker';
+import { startNotificationWorker } from './notifications/worker';
+import { startRegionWorker } from './regionWorker';
+import { startSyncWorker } from './sync/controls';
 
 /** Starts work that follows announced changes, and returns the function that stops it. */
 export type Worker = (services: Services) => () => void;
 
 const WORKERS: Worker[] = [
-  ...goalsWorkers,
-  ...syncWorkers,
-  ...extensionsWorkers,
-  ...automationWorkers,
-  ...backupsWorkers,
+  startEntitlementWorker,
+  startNotificationWorker,
+  startSyncWorker,
+  startExtensionsWorker,
+  startRegionWorker,
+  startSnapshotWorker,
 ];
 
 export function startWorkers(services: Services): () => void {

@@ -1,10 +1,14 @@
 import type { ComponentType } from 'react';
-import type { GoalsDevices } from './slots/goals';
-import type { CsvDevices } from './slots/csv';
-import type { SyncDevices } from './slots/sync';
-import type { ExtensionsDevices } from './slots/extensions';
-import type { InvoicesDevices } from './slots/invoices';
-import type { AutomationDevices, AutomationViews } from './slots/automation';
+import type { Billing } from './billing';
+import type { CalendarStore } from './calendarEvents';
+import type { CloudTransport, Connectivity } from './cloud';
+import type { BackgroundTasks, Extensions } from './extensions';
+import type { FilePicker, FileSharer } from './files';
+import type { HealthStore } from './health';
+import type { Notifications } from './notifications';
+import type { PdfSharer } from './pdf';
+import type { Geolocation, PlaceMapProps, RegionMonitor, SliderProps } from './places';
+import type { SettingsApp } from './settingsApp';
 import type { DatabaseFiles } from './sql';
 
 export interface Clock {
@@ -13,16 +17,24 @@ export interface Clock {
 }
 
 /** Everything outside JavaScript that the services use. An entry point hands these in. */
-export interface Devices
-  extends
-    GoalsDevices,
-    CsvDevices,
-    SyncDevices,
-    ExtensionsDevices,
-    InvoicesDevices,
-    AutomationDevices {
+export interface Devices {
   clock: Clock;
   databaseFiles: DatabaseFiles;
+  calendarStore: CalendarStore;
+  geolocation: Geolocation;
+  healthStore: HealthStore;
+  regionMonitor: RegionMonitor;
+  settingsApp: SettingsApp;
+  filePicker: FilePicker;
+  fileSharer: FileSharer;
+  backgroundTasks: BackgroundTasks;
+  extensions: Extensions;
+  notifications: Notifications;
+  /** Without it, purchases are unavailable. */
+  billing?: Billing;
+  pdfSharer: PdfSharer;
+  cloud: CloudTransport;
+  connectivity: Connectivity;
 }
 
 export interface DateTimePickerProps {
@@ -34,6 +46,9 @@ export interface DateTimePickerProps {
 }
 
 /** The native views, which an entry point hands in with the devices. */
-export interface DeviceViews extends AutomationViews {
+export interface DeviceViews {
+  PlaceMap: ComponentType<PlaceMapProps>;
+  Slider: ComponentType<SliderProps>;
+
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

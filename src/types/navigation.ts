@@ -1,14 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { GoalsRoutes } from './slots/goals';
-import type { CsvRoutes } from './slots/csv';
-import type { SyncRoutes } from './slots/sync';
-import type { ExtensionsRoutes } from './slots/extensions';
-import type { InvoicesRoutes } from './slots/invoices';
-import type { AutomationRoutes } from './slots/automation';
-import type { RepairRoutes } from './slots/repair';
-import type { BackupsRoutes } from './slots/backups';
+import type { ProFeature } from './billing';
+import type { Interval } from './time';
 
 export type TabRoutes = {
   Track: undefined;
@@ -25,14 +19,28 @@ export type StackRoutes = {
   ActivityEditor: { activityId?: string };
   /** Without `entryId`, logs a new entry on the day that contains `day`. */
   EntryEditor: { entryId?: string; day?: number };
-} & GoalsRoutes &
-  CsvRoutes &
-  SyncRoutes &
-  ExtensionsRoutes &
-  InvoicesRoutes &
-  AutomationRoutes &
-  RepairRoutes &
-  BackupsRoutes;
+  Places: undefined;
+  PlaceEditor: { placeId?: string };
+  CalendarImport: undefined;
+  HealthImport: undefined;
+  Backups: undefined;
+  CsvExport: undefined;
+  CsvImport: undefined;
+  Widget: undefined;
+  GoalEditor: { goalId?: string };
+  Reminders: undefined;
+  ReminderEditor: { reminderId?: string };
+  Paywall: { feature?: ProFeature };
+  Invoices: undefined;
+  InvoiceBuilder: undefined;
+  Invoice: { invoiceId: string };
+  SenderProfile: undefined;
+  Timesheet: { range?: Interval; activityIds?: string[] };
+  Search: undefined;
+  Review: undefined;
+  RecentlyDeleted: undefined;
+  SyncConflicts: undefined;
+};
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 

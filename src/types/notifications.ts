@@ -24,7 +24,6 @@ export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   /** Shows the system prompt if the permission is undetermined. */
   requestPermission(): Promise<void>;
-  openSettings(): Promise<void>;
   listPending(): Promise<PlannedNotification[]>;
   /** Replaces a pending notification with the same id. */
   scheduleNotification(notification: PlannedNotification): Promise<void>;

@@ -221,7 +221,7 @@ describe('with notifications denied', () => {
 
     await pressButton('Open Settings');
 
-    expect(app.devices.notifications.settingsOpenCount).toBe(1);
+    expect(app.devices.settingsApp.openCount).toBe(1);
   });
 
   test('a dismissed nudge does not return after a restart', async () => {

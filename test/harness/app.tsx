@@ -2,8 +2,8 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { AppState, View } from 'react-native';
 import { createApp } from '../../App';
 import { toDateKey } from '../../src/rules/calendar';
-import { automationTestViews } from '../slots/automationViews';
 import { registerCleanup } from './cleanup';
+import { PlaceMap, Slider } from './placeViews';
 import { createTestDevices } from './services';
 import { parseTime } from './time';
 
@@ -44,7 +44,7 @@ export async function launchApp(devices = createTestDevices()) {
   });
 
   const { App, runtime } = createApp(
-    { ...devices, ...automationTestViews, DateTimePicker },
+    { ...devices, PlaceMap, Slider, DateTimePicker },
     SAFE_AREA_METRICS,
   );
   const { unmount } = render(<App />);

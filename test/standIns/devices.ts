@@ -1,13 +1,18 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { Devices } from '../../src/types/devices';
-import { createGoalsStandIns } from '../slots/goals';
-import { createCsvStandIns } from '../slots/csv';
-import { createSyncStandIns } from '../slots/sync';
-import { createExtensionsStandIns } from '../slots/extensions';
-import { createInvoicesStandIns } from '../slots/invoices';
-import { createAutomationStandIns } from '../slots/automation';
+import { immediateBackgroundTasks } from './backgroundTasks';
+import { createScriptedCalendarStore } from './calendarStore';
 import { createManualClock } from './clock';
+import { createCloudStandIns } from './cloud';
 import { createMemoryDatabaseFiles } from './databaseFiles';
+import { createExtensionsStandIn } from './extensions';
+import { createRecordingFileSharer, createScriptedFilePicker } from './files';
+import { createScriptedGeolocation } from './geolocation';
+import { createScriptedHealthStore } from './healthStore';
+import { createNotificationCenter } from './notifications';
+import { createRecordingPdfSharer } from './pdfSharer';
+import { createScriptedRegionMonitor } from './regionMonitor';
+import { createRecordingSettingsApp } from './settingsApp';
 
 /** The devices of one simulated phone. They run in plain Node, without React Native. */
 export function createStandInDevices(sqlite3: Sqlite3Static, now: number) {
@@ -15,11 +20,17 @@ export function createStandInDevices(sqlite3: Sqlite3Static, now: number) {
   return {
     clock,
     databaseFiles: createMemoryDatabaseFiles(sqlite3),
-    ...createGoalsStandIns(clock),
-    ...createCsvStandIns(clock),
-    ...createSyncStandIns(clock),
-    ...createExtensionsStandIns(clock),
-    ...createInvoicesStandIns(clock),
-    ...createAutomationStandIns(clock),
+    calendarStore: createScriptedCalendarStore(),
+    geolocation: createScriptedGeolocation(),
+    healthStore: createScriptedHealthStore(),
+    regionMonitor: createScriptedRegionMonitor(),
+    settingsApp: createRecordingSettingsApp(),
+    filePicker: createScriptedFilePicker(),
+    fileSharer: createRecordingFileSharer(),
+    backgroundTasks: immediateBackgroundTasks,
+    extensions: createExtensionsStandIn(),
+    notifications: createNotificationCenter(clock),
+    pdfSharer: createRecordingPdfSharer(),
+    ...createCloudStandIns(),
   } satisfies Devices;
 }

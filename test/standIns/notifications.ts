@@ -38,16 +38,12 @@ export function createNotificationCenter(clock: Clock) {
     permission: 'undetermined' as NotificationPermission,
     /** The user's answer to the system prompt. */
     promptResponse: 'granted' as NotificationPermission,
-    settingsOpenCount: 0,
 
     getPermission: async (): Promise<NotificationPermission> => center.permission,
     async requestPermission() {
       if (center.permission === 'undetermined') {
         center.permission = center.promptResponse;
       }
-    },
-    async openSettings() {
-      center.settingsOpenCount++;
     },
     async listPending() {
       fireDueRequests();

@@ -47,14 +47,14 @@ function RemindersRow() {
 }
 
 function NotificationsRow() {
-  const { notifications } = useDevices();
+  const { settingsApp } = useDevices();
   const { permission, enableAction } = useNotificationPermission();
   return (
     <ListRow
       title="Notifications"
       icon={Bell}
       value={permission && (permission === 'granted' ? 'On' : 'Off')}
-      onPress={enableAction?.onPress ?? notifications.openSettings}
+      onPress={enableAction?.onPress ?? settingsApp.open}
     />
   );
 }

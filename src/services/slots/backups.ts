@@ -1,4 +1,0 @@
-import { startSnapshotWorker } from '../backups/snapshots';
-import type { Worker } from '../workers';
-
-export const backupsWorkers: Worker[] = [startSnapshotWorker];

@@ -1,5 +1,0 @@
-import { startEntitlementWorker } from '../entitlementWorker';
-import { startNotificationWorker } from '../notifications/worker';
-import type { Worker } from '../workers';
-
-export const goalsWorkers: Worker[] = [startEntitlementWorker, startNotificationWorker];

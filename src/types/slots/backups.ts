@@ -1,1 +1,0 @@
-export type BackupsRoutes = { Backups: undefined };

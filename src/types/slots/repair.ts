@@ -1,5 +1,0 @@
-export type RepairRoutes = {
-  Search: undefined;
-  Review: undefined;
-  RecentlyDeleted: undefined;
-};

@@ -1,3 +1,0 @@
-import { PlaceMap, Slider } from '../harness/placeViews';
-
-export const automationTestViews = { PlaceMap, Slider };
