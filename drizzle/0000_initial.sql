@@ -65,6 +65,7 @@ CREATE INDEX `entries_by_span` ON `entries` (`span_limit`,`start_at`,`end_at`,`p
 CREATE INDEX `entries_by_end` ON `entries` (`end_at`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `entries_by_activity` ON `entries` (`activity_id`,`start_at`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `entries_by_external_id` ON `entries` (`external_id`) WHERE external_id IS NOT NULL;--> statement-breakpoint
+CREATE INDEX `entries_by_event_title` ON `entries` (`note`,`activity_id`,`external_id`) WHERE source = 'calendar' AND deleted = 0;--> statement-breakpoint
 CREATE INDEX `entries_by_invoice` ON `entries` (`invoice_id`) WHERE invoice_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `entries_unbilled` ON `entries` (`start_at`,`end_at`,`paused_ms`,`rate_cents_snapshot`) WHERE deleted = 0 AND invoice_id IS NULL AND rate_cents_snapshot IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `entries_by_deleted_at` ON `entries` (`deleted_at`) WHERE deleted_at IS NOT NULL;--> statement-breakpoint

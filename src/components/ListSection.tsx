@@ -97,20 +97,28 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   onChange(value: boolean): void;
 }
 
-export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
+export function ThemedSwitch({
+  title,
+  value,
+  onChange,
+}: Pick<SwitchRowProps, 'title' | 'value' | 'onChange'>) {
   const { colors } = useTheme();
+  return (
+    <Switch
+      aria-label={title}
+      value={value}
+      onValueChange={onChange}
+      thumbColor={colors.onPrimary}
+      trackColor={{ false: colors.border, true: colors.primary }}
+    />
+  );
+}
+
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   return (
     <ListRow
       {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          thumbColor={colors.onPrimary}
-          trackColor={{ false: colors.border, true: colors.primary }}
-        />
-      }
+      trailing={<ThemedSwitch title={rowProps.title} value={value} onChange={onChange} />}
     />
   );
 }

@@ -1,5 +1,5 @@
-import { RADII } from '../../constants/theme';
-import { defineStyles } from '../../hooks/useTheme';
+import { RADII } from '../constants/theme';
+import { defineStyles } from '../hooks/useTheme';
 
 const CELL_HEIGHT = 48;
 

@@ -7,7 +7,7 @@ import { colorSchema } from './records/fields';
 import { normalizeName } from './text';
 import { nameSchema } from './validation';
 
-export const activityDraftSchema = v.object({
+const activityDraftSchema = v.object({
   name: nameSchema,
   color: colorSchema,
   icon: v.string(),
@@ -26,6 +26,15 @@ export const activityDraftSchema = v.object({
 });
 
 export type ActivityDraft = v.InferOutput<typeof activityDraftSchema>;
+
+/** An unchanged name is exempt from the length limit, which an imported one can exceed. */
+export function createActivityDraftSchema(storedName: string) {
+  const isUnchanged = (name: unknown) => storedName !== '' && name === storedName;
+  return v.object({
+    ...activityDraftSchema.entries,
+    name: v.lazy(name => (isUnchanged(name) ? v.string() : nameSchema)),
+  });
+}
 
 /** Returns the draft of an existing activity, or the defaults for a new one. */
 export function createActivityDraft(catalog: Catalog, activityId?: string): ActivityDraft {

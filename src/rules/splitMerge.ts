@@ -11,7 +11,6 @@ import {
 } from './entryTiming';
 import { clipIntervals, mergeIntervals } from './intervals';
 import { getTimingBefore } from './longEntries';
-import { calculateEarnings } from './money';
 import { countCharacters } from './text';
 
 export type SplitPlan = { first: EntryTiming; second: EntryTiming } | { error: string };
@@ -71,19 +70,7 @@ export function findNeighborPairs(
   );
 }
 
-/** Earnings are rounded once per entry, so one entry can earn a cent more or less than two. */
-function changesRoundedEarnings({ first, second }: EntryPair, currency: string): boolean {
-  const rateCents = first.rateCentsSnapshot;
-  if (rateCents === null || second.end === null) {
-    return false;
-  }
-  const getEarnings = (durationMs: number) => calculateEarnings(durationMs, rateCents, currency);
-  const firstMs = getDuration(first, second.end);
-  const secondMs = getDuration(second, second.end);
-  return getEarnings(firstMs) + getEarnings(secondMs) !== getEarnings(firstMs + secondMs);
-}
-
-function findMergeError(pair: EntryPair, note: string, currency: string): string | null {
+function findMergeError(pair: EntryPair, note: string): string | null {
   const { first, second } = pair;
   if (first.invoiceId !== null || second.invoiceId !== null) {
     return 'An invoiced entry can’t be merged.';
@@ -100,9 +87,7 @@ function findMergeError(pair: EntryPair, note: string, currency: string): string
   if (first.rateCentsSnapshot !== second.rateCentsSnapshot) {
     return 'They have different hourly rates, so merging would change your earnings.';
   }
-  if (changesRoundedEarnings(pair, currency)) {
-    return 'Earnings are rounded for each entry, so merging these would change them.';
-  }
+
   if (note !== first.note && note !== second.note && countCharacters(note) > MAX_NOTE_LENGTH) {
     return `Together their notes pass ${MAX_NOTE_LENGTH} characters. Shorten one first.`;
   }
@@ -110,10 +95,10 @@ function findMergeError(pair: EntryPair, note: string, currency: string): string
 }
 
 /** Joins two entries. The time between them becomes a pause, so the total does not change. */
-export function planMerge(pair: EntryPair, currency: string): MergePlan {
+export function planMerge(pair: EntryPair): MergePlan {
   const { first, second } = pair;
   const note = [...new Set([first.note, second.note])].filter(Boolean).join('\n');
-  const error = findMergeError(pair, note, currency);
+  const error = findMergeError(pair, note);
   if (error !== null) {
     return { error };
   }

@@ -1,3 +1,4 @@
+import { updateActivities } from '../../src/db/repositories/catalog';
 import { upsertRecords } from '../../src/db/repositories/records';
 import { ProRequiredError } from '../../src/rules/errors';
 import { PINNED_ACTIVITY_IDS } from '../../src/rules/settings';
@@ -115,4 +116,13 @@ test('deleting an activity leaves no reference to it', async () => {
   expect(await listLiveRecords(services, 'place')).toEqual([]);
   expect(await listLiveRecords(services, 'reminder')).toMatchObject([{ activityId: null }]);
   expect(await loadSetting(services, PINNED_ACTIVITY_IDS)).toEqual([]);
+});
+
+test('an activity with an imported overlong name can still be edited', async () => {
+  const name = 'x'.repeat(60);
+  await services.database.write(session => updateActivities(session, [workId], { name }));
+
+  await saveActivity(services, { icon: 'star' }, workId);
+
+  expect(await listLiveRecords(services, 'activity')).toMatchObject([{ name, icon: 'star' }]);
 });

@@ -95,14 +95,6 @@ export async function countEntriesOf(session: Session, activityIds: readonly str
   return row?.total ?? 0;
 }
 
-export async function updateEntriesOf(
-  session: Session,
-  activityIds: readonly string[],
-  changes: EntryChanges,
-) {
-  await session.update(entries).set(changes).where(matchActivities(activityIds));
-}
-
 export async function updateEntry(session: Session, entryId: string, changes: EntryChanges) {
   await session.update(entries).set(changes).where(eq(entries.id, entryId));
 }

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { floorToSecond } from '../../rules/calendar';
-import { foldText, type SearchTerm } from '../../rules/search';
+import type { SearchTerm } from '../../rules/search';
+import { normalizeSearchText } from '../../rules/text';
 import type { Entry } from '../../types/records';
 import { entries } from '../schema/entries';
 import { isLive, isOneOf, selectJson, type Session } from '../session';
@@ -19,7 +20,9 @@ export async function foldNoteBatch(session: Session): Promise<void> {
     sql`SELECT json_group_object(id, note) FROM entries WHERE id IN (
       SELECT entry_id FROM folded_notes WHERE folded IS NULL LIMIT ${FOLD_BATCH_SIZE})`,
   );
-  const batch = Object.fromEntries(Object.entries(notes).map(([id, note]) => [id, foldText(note)]));
+  const batch = Object.fromEntries(
+    Object.entries(notes).map(([id, note]) => [id, normalizeSearchText(note)]),
+  );
   await session.run(sql`
     REPLACE INTO folded_notes (entry_id, folded)
     SELECT key, value FROM json_each(${JSON.stringify(batch)})`);

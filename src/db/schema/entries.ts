@@ -59,6 +59,9 @@ export const entries = sqliteTable(
     index('entries_by_external_id')
       .on(table.externalId)
       .where(sql`external_id IS NOT NULL`),
+    index('entries_by_event_title')
+      .on(table.note, table.activityId, table.externalId)
+      .where(sql`source = 'calendar' AND deleted = 0`),
     index('entries_by_invoice')
       .on(table.invoiceId)
       .where(sql`invoice_id IS NOT NULL`),

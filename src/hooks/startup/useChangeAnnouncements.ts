@@ -14,6 +14,8 @@ export function useChangeAnnouncements() {
   useEffect(() => database.subscribe(() => dispatch(incrementRevision())), [database, dispatch]);
 
   useEffect(() => {
+    // After a background launch, the first foreground precedes the first render.
+    database.announceChange('foreground');
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         database.announceChange('foreground');

@@ -1,8 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { FREE_ENTITLEMENT } from '../../rules/pro';
-import type { Entitlement } from '../../types/billing';
-
-type EntitlementState = Entitlement & { isPro: boolean };
+import type { EntitlementState } from '../../types/billing';
 
 const initialState: EntitlementState = { ...FREE_ENTITLEMENT, isPro: false };
 

@@ -15,8 +15,8 @@ import { usePro } from '../../hooks/usePro';
 import { useQuery } from '../../hooks/useQuery';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import {
-  activityDraftSchema,
   createActivityDraft,
+  createActivityDraftSchema,
   findNameConflict,
 } from '../../rules/activityDraft';
 import { listChildren, type Catalog } from '../../rules/catalog';
@@ -51,7 +51,7 @@ function DeleteActivityButton({ activityId, name, onDeleted }: DeleteButtonProps
             actions: [{ label: 'Delete', value: 'keepEntries', variant: 'destructive' }],
           }
         : {
-            message: `It has ${formatCount(entryCount, 'entry', 'entries')}. Entries that you keep move to “Deleted activity”. Its goals and places are deleted either way.`,
+            message: `It has ${formatCount(entryCount, 'entry', 'entries')}. Entries that you keep, and invoiced ones, move to “Deleted activity”. Its goals and places are deleted either way.`,
             actions: [
               { label: 'Keep entries', value: 'keepEntries' },
               { label: 'Delete entries', value: 'deleteEntries', variant: 'destructive' },
@@ -84,7 +84,7 @@ function ActivityForm({ title, catalog, activityId }: ActivityFormProps) {
   const [original] = useState(() => createActivityDraft(catalog, activityId));
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: original,
-    resolver: valibotResolver(activityDraftSchema),
+    resolver: valibotResolver(createActivityDraftSchema(original.name)),
   });
   const { field: archivedField } = useController({ control, name: 'archived' });
   const parentId = useWatch({ control, name: 'parentId' });

@@ -13,7 +13,7 @@ import { useServices } from '../../hooks/useServices';
 import { getPeriodBounds } from '../../rules/calendar';
 import { describeDay } from '../../rules/format';
 import { loadCalendarDay, requestCalendarPermission } from '../../services/calendarImport';
-import { MonthSheet } from '../Timeline/MonthSheet';
+import { MonthSheet } from '../../components/MonthSheet';
 import { styles } from './CalendarImportScreen.styles';
 import { EventList } from './EventList';
 

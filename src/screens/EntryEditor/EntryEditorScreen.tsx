@@ -19,6 +19,7 @@ import { loadEntryEditor, previewRate, type EntryEditorState } from '../../servi
 import type { ScreenProps } from '../../types/navigation';
 import type { EntrySource } from '../../types/records';
 import { BilledNotice } from './BilledNotice';
+import { SplitMergeActions } from '../Repair/SplitMergeActions';
 import { DurationField, InstantField } from './TimeFields';
 import { useEntryForm } from './useEntryForm';
 
@@ -112,6 +113,9 @@ function EntryForm({ title, state }: { title: string; state: EntryEditorState })
           />
         )}
       </ListSection>
+      {entry && (
+        <SplitMergeActions entry={entry} isDisabled={form.hasChanges} onDone={form.closeScreen} />
+      )}
       {entry && (
         <Button
           label="Delete entry"

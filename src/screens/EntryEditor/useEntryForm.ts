@@ -130,6 +130,8 @@ export function useEntryForm({ catalog, entry, draft: storedDraft }: EntryEditor
       duration: isDurationInvalid ? 'Enter a duration such as 1:30 or 45m.' : undefined,
     },
     isSaving,
+    hasChanges,
+    closeScreen,
     updateDraft,
     setStart,
     setEnd,

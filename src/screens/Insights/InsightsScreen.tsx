@@ -28,7 +28,7 @@ import { WEEK_STARTS_ON } from '../../rules/settings';
 import type { Grouping, InsightsPeriod } from '../../types/insights';
 import type { TabProps } from '../../types/navigation';
 import type { PeriodUnit } from '../../types/time';
-import { MonthSheet } from '../Timeline/MonthSheet';
+import { MonthSheet } from '../../components/MonthSheet';
 import { BarsCard } from './BarsCard';
 import { BreakdownCard } from './BreakdownCard';
 import { EarningsCard } from './EarningsCard';

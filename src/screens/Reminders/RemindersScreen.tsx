@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Plus from 'lucide-react-native/icons/plus';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 import { ActivityIcon, IconSquare } from '../../components/ActivityIcon';
 import { AppText } from '../../components/AppText';
 import { ProBadge } from '../../components/Badge';
@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout.styles';
 import { Notice } from '../../components/Notice';
 import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
+import { ThemedSwitch } from '../../components/ListSection';
 import { QueryError } from '../../components/QueryError';
 import { StackScreen } from '../../components/StackScreen';
 import { Touchable } from '../../components/Touchable';
@@ -62,13 +63,7 @@ function ReminderCard({ reminder, catalog, weekStartsOn }: ReminderCardProps) {
         </View>
       </Touchable>
       {isPro ? (
-        <Switch
-          aria-label={reminder.title}
-          value={reminder.enabled}
-          onValueChange={setEnabled}
-          thumbColor={colors.onPrimary}
-          trackColor={{ false: colors.border, true: colors.primary }}
-        />
+        <ThemedSwitch title={reminder.title} value={reminder.enabled} onChange={setEnabled} />
       ) : (
         <ProBadge />
       )}

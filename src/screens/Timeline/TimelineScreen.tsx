@@ -26,7 +26,7 @@ import type { Interval } from '../../types/time';
 import { DayCanvas } from './DayCanvas';
 import { DayList } from './DayList';
 import { GapSheet } from './GapSheet';
-import { MonthSheet } from './MonthSheet';
+import { MonthSheet } from '../../components/MonthSheet';
 import { ReviewBadge } from './ReviewBadge';
 
 const SWIPE_DISTANCE = 50;

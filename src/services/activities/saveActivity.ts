@@ -3,8 +3,8 @@ import { upsertRecords } from '../../db/repositories/records';
 import { applyRateChange, countRateChangeEntries } from '../../db/repositories/unbilledEntries';
 import { activities } from '../../db/schema/catalog';
 import {
-  activityDraftSchema,
   createActivityDraft,
+  createActivityDraftSchema,
   findNameConflict,
   type ActivityDraft,
 } from '../../rules/activityDraft';
@@ -67,7 +67,7 @@ export function saveActivity(
     const catalog = await getCatalog(session);
     const id = activityId === undefined ? createId() : requireActivity(catalog, activityId).id;
     const previous = createActivityDraft(catalog, activityId);
-    const draft = parseInput(activityDraftSchema, { ...previous, ...changes });
+    const draft = parseInput(createActivityDraftSchema(previous.name), { ...previous, ...changes });
     const { name, color, icon, parentId } = draft;
     const hourlyRateCents = parseRateInput(draft.hourlyRate);
 

@@ -1,3 +1,4 @@
+import { MEGABYTE } from '../../constants/files';
 import {
   BACKUP_BATCH_SIZE,
   createDatabaseSource,
@@ -78,7 +79,7 @@ function createTextSource(text: string, expectedCount: number): RecordSource {
 
 /** Checks the file's size and header. Its records are validated as the source is read. */
 export async function openBackupFile(file: PickedFile): Promise<Backup> {
-  if (file.size > MAX_BACKUP_MEGABYTES * 1_000_000) {
+  if (file.size > MAX_BACKUP_MEGABYTES * MEGABYTE) {
     throw new UserError(
       `This file is larger than ${MAX_BACKUP_MEGABYTES} MB, the most that can be restored.`,
     );

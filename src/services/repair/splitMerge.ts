@@ -1,10 +1,8 @@
 import { listEntriesAround, updateEntry, updateEntryTiming } from '../../db/repositories/entries';
 import { upsertRecords } from '../../db/repositories/records';
-import { getSetting } from '../../db/repositories/settings';
 import type { Session } from '../../db/session';
 import { getUtcOffset } from '../../rules/calendar';
 import { UserError } from '../../rules/errors';
-import { CURRENCY } from '../../rules/settings';
 import {
   findNeighborPairs,
   planMerge,
@@ -51,8 +49,7 @@ async function listMergeOptions(
   const entry = await requireEntry(session, entryId);
   const span = { start: entry.start, end: entry.end ?? now };
   const pairs = findNeighborPairs(entry, await listEntriesAround(session, span), now);
-  const currency = await getSetting(session, CURRENCY);
-  return pairs.map(pair => ({ ...pair, plan: planMerge(pair, currency) }));
+  return pairs.map(pair => ({ ...pair, plan: planMerge(pair) }));
 }
 
 export function loadMergeOptions({ database }: Services, entryId: string) {

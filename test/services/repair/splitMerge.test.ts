@@ -138,11 +138,13 @@ describe('merge', () => {
     await expect(mergeEntries(services, firstId, secondId)).rejects.toThrow(expectedMessage);
   });
 
-  test('is refused if 83.33 and 83.33 would become 166.67', async () => {
+  test('joins entries that have the same rate', async () => {
     await setEntryFields(services, firstId, { rateCentsSnapshot: 100_00 });
     await setEntryFields(services, secondId, { rateCentsSnapshot: 100_00 });
 
-    await expect(mergeEntries(services, firstId, secondId)).rejects.toThrow('rounded');
+    await mergeEntries(services, firstId, secondId);
+
+    expect(await listEntries(services)).toMatchObject([{ rateCentsSnapshot: 100_00 }]);
   });
 
   test('the absorbed entry cannot be restored', async () => {
