@@ -15,7 +15,7 @@ import { Touchable } from './Touchable';
 
 const VISIBILITY_MS = 6000;
 /** Clears the tab bar and a form's footer. */
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 92;
 
 function ToastCard() {
   const styles = useStyles();

@@ -1,6 +1,7 @@
 import type { Goal, Reminder } from './goals';
 import type { Client, Invoice } from './invoices';
 import type { Place } from './places';
+import type { Conflict } from './sync';
 import type { Interval } from './time';
 
 /** The fields of every synchronized record. All timestamps are epoch milliseconds. */
@@ -77,6 +78,7 @@ export interface RecordsByKind {
   client: Client;
   invoice: Invoice;
   setting: Setting;
+  conflict: Conflict;
 }
 
 export type RecordKind = keyof RecordsByKind;

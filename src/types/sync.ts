@@ -6,12 +6,6 @@ export interface Conflict extends BaseRecord {
   createdAt: number;
 }
 
-declare module './records' {
-  interface RecordsByKind {
-    conflict: Conflict;
-  }
-}
-
 /** The pauses that last until the user agrees to upload. */
 export type ConsentReason = 'accountChanged' | 'dataPurged';
 

@@ -193,3 +193,26 @@ test('the month grid starts on the weekday chosen in Settings', async () => {
     screen.getAllByText(/^(Mon|Sat|Sun)$/, { includeHiddenElements: true })[0],
   ).toHaveTextContent('Sat');
 });
+
+test('the Entry Editor splits an entry', async () => {
+  const { services } = await openTimeline({ entry: ['09:00', '10:00'] });
+  await pressButton(/^Reading/);
+
+  await pressButton(/^Split in two/);
+  await pressButton('Split');
+
+  expect(await listEntries(services)).toMatchObject([
+    parseInterval('09:00', '09:30'),
+    parseInterval('09:30', '10:00'),
+  ]);
+});
+
+test('the Entry Editor merges an entry with the next one', async () => {
+  const { services, activityId } = await openTimeline({ entry: ['09:00', '10:00'] });
+  await runAndFlush(() => addEntry(services, activityId, '10:00', '10:30'));
+  await pressButton(/^Reading, 1h/);
+
+  await pressButton(/^Merge with next/);
+
+  expect(await listEntries(services)).toMatchObject([parseInterval('09:00', '10:30')]);
+});

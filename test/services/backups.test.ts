@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { loadSampleData } from '../../dev/sampleData/loadSampleData';
 import { selectRecords } from '../../src/db/repositories/records';
 import { RECORD_KINDS } from '../../src/rules/records/serialization';
-import { WEEK_STARTS_ON } from '../../src/rules/settings';
+import { CURRENCY, WEEK_STARTS_ON } from '../../src/rules/settings';
 import { createBackupFile, openBackupFile } from '../../src/services/backups/backupFile';
 import { restoreBackup } from '../../src/services/backups/restore';
 import { deleteEntries, editEntry } from '../../src/services/entries';
-import { saveSetting } from '../../src/services/settings';
+import { loadSetting, saveSetting } from '../../src/services/settings';
 import {
   continueLastEntry,
   pauseTimer,
@@ -62,6 +62,9 @@ const operationArbitrary = fc.oneof(
         editEntry(services, await getLatestEntryId(services), { note: `"\\\n${text}` }),
     ),
   fc.constant(async services => deleteEntries(services, [await getLatestEntryId(services)])),
+  fc
+    .constantFrom('EUR', 'JPY')
+    .map(currency => services => saveSetting(services, CURRENCY, currency)),
   fc.nat(6).map(weekday => services => saveSetting(services, WEEK_STARTS_ON, weekday)),
 );
 
@@ -115,6 +118,15 @@ describe('with one entry', () => {
       { id: expectedIds[0] },
       { id: expectedIds[1], end: null },
     ]);
+  });
+
+  test('a setting with a string value is restored', async () => {
+    const target = await openTestServices();
+    await saveSetting(services, CURRENCY, 'EUR');
+
+    await restoreText(target, await createBackupText(services));
+
+    expect(await loadSetting(target, CURRENCY)).toBe('EUR');
   });
 
   test('a restore can be undone', async () => {

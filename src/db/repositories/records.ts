@@ -49,6 +49,11 @@ export async function findLiveRecord<Kind extends RecordKind>(
   return record ?? null;
 }
 
+function getColumnValue(record: object, { field, column }: RecordField): unknown {
+  const value = (record as Record<string, unknown>)[field] ?? column.default ?? null;
+  return value === null ? null : column.mapToDriverValue(value);
+}
+
 /** Inserts `records` in order, replacing any with the same id. An omitted field gets its default. */
 export async function upsertRecords<Kind extends RecordKind>(
   session: Session,
@@ -57,11 +62,7 @@ export async function upsertRecords<Kind extends RecordKind>(
 ): Promise<void> {
   const table = RECORD_TABLES[kind];
   const fields = listRecordFields(table);
-  const rows = records.map(record =>
-    fields.map(
-      ({ field, column }) => (record as Record<string, unknown>)[field] ?? column.default ?? null,
-    ),
-  );
+  const rows = records.map(record => fields.map(field => getColumnValue(record, field)));
   const columns = fields.map(({ column }) => `"${column.name}"`);
   const values = columns.map((_, index) => `json_extract(batch.value, '$[${index}]')`);
   const assignments = columns

@@ -6,7 +6,6 @@ import type { BaseRecord, Entry, RecordKind } from '../../types/records';
 import { RECORD_TABLES } from '../recordTables';
 import { IS_RUNNING } from '../routines/timer';
 import { isPendingUpload } from '../schema/recordColumns';
-import { settings } from '../schema/settings';
 import { isOneOf, selectJson, type Session } from '../session';
 import { selectRecords } from './records';
 
@@ -95,16 +94,6 @@ export function listPendingRunningEntries(session: Session, previous: Entry | un
     sql`INDEXED BY entries_single_running
       WHERE ${sql.raw(IS_RUNNING)} AND ${matchPendingRows('entry')} AND id <> ${previous?.id ?? ''}`,
   );
-}
-
-/** Unlike `upsertRecords`, this keeps the JSON encoding of a `value` that is a string or boolean. */
-export async function upsertSettings(session: Session, records: StoredRecord<'setting'>[]) {
-  for (const record of records) {
-    await session
-      .insert(settings)
-      .values(record)
-      .onConflictDoUpdate({ target: settings.id, set: record });
-  }
 }
 
 export async function markRecordsUnsent(session: Session, kind: RecordKind, ids: string[]) {

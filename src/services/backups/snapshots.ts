@@ -7,6 +7,7 @@ import {
   hasAnyActivity,
   replaceAllRecords,
 } from '../../db/repositories/backups';
+import { updateSyncState } from '../../db/repositories/syncState';
 import { deleteDatabase, listSnapshots, moveDatabase } from '../../db/snapshots';
 import { toDateKey } from '../../rules/calendar';
 import { UserError } from '../../rules/errors';
@@ -66,12 +67,16 @@ export async function recoverFromSnapshot(devices: Devices, snapshot: Snapshot) 
   await promoteWorkingCopy(devices);
 }
 
-/** Records keep their own `updatedAt`, so later changes return from iCloud. */
+/** Records keep their own `updatedAt`, so later changes return from iCloud once sync is on. */
 export async function recoverFromBackup(devices: Devices, { source }: Backup) {
   await deleteDatabase(devices.databaseFiles, WORKING_COPY_NAME);
   const database = await openDatabase(WORKING_COPY_NAME, devices);
   try {
-    await database.writeUntracked(session => replaceAllRecords(session, source, 0));
+    await database.writeUntracked(async (session, now) => {
+      await replaceAllRecords(session, source, 0);
+      // The unreadable file held the sync switch, which the user may have turned off.
+      await updateSyncState(session, now, { isEnabled: false });
+    });
   } finally {
     await database.close();
   }

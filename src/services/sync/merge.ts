@@ -4,7 +4,6 @@ import {
   getRowSyncStates,
   listRecordsByIds,
   saveCloudVersions,
-  upsertSettings,
   type CloudVersion,
   type RowSyncState,
 } from '../../db/repositories/syncRecords';
@@ -111,10 +110,6 @@ export async function mergeCloudRecords(
     } else if (kind === 'entry') {
       mergedCount += await mergeKind(session, state, kind, records, merges =>
         storeEntryMerges(session, now, merges),
-      );
-    } else if (kind === 'setting') {
-      mergedCount += await mergeKind(session, state, kind, records, merges =>
-        upsertSettings(session, listRemoteWinners(merges)),
       );
     } else {
       mergedCount += await mergeKind(session, state, kind, records, merges =>
