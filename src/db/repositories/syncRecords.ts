@@ -1,7 +1,7 @@
 // The sync state of the rows in the record tables.
 import { getTableName, sql } from 'drizzle-orm';
 import { MAX_TIMESTAMP } from '../../constants/time';
-import { RECORD_KINDS, type StoredRecord } from '../../rules/records/serialization';
+import { RECORD_KINDS } from '../../rules/records/serialization';
 import type { BaseRecord, Entry, RecordKind } from '../../types/records';
 import { RECORD_TABLES } from '../recordTables';
 import { IS_RUNNING } from '../routines/timer';
