@@ -5,9 +5,18 @@ export function listSelectableActivities(catalog: Catalog) {
   return [...catalog.activities, DELETED_ACTIVITY];
 }
 
-/** Expands a selection to activity ids, subcategories included. An empty one means all. */
+/** Lists the values of `Entry.activityId` that are shown as the activity `activityId`. */
+export function listStoredActivityIds(catalog: Catalog, activityId: string): string[] {
+  return activityId === DELETED_ACTIVITY.id
+    ? [activityId, ...catalog.deletedActivityIds]
+    : [activityId];
+}
+
+/** Expands a selection to stored activity ids, subcategories included. An empty one means all. */
 export function resolveActivitySelection(catalog: Catalog, selectedIds: readonly string[]) {
-  return selectedIds.length === 0
-    ? new Set(listSelectableActivities(catalog).map(activity => activity.id))
-    : expandToActivityIds(catalog, selectedIds);
+  const activityIds =
+    selectedIds.length === 0
+      ? listSelectableActivities(catalog).map(activity => activity.id)
+      : [...expandToActivityIds(catalog, selectedIds)];
+  return new Set(activityIds.flatMap(id => listStoredActivityIds(catalog, id)));
 }

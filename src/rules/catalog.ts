@@ -18,6 +18,8 @@ export interface Catalog {
   /** In display order, archived ones included: by group, with each parent before its children. */
   activities: CatalogActivity[];
   activitiesById: Map<string, CatalogActivity>;
+  /** An entry keeps such an id if the phone that deleted the activity did not have the entry. */
+  deletedActivityIds: string[];
 }
 
 export const DELETED_ACTIVITY: CatalogActivity = {
@@ -39,11 +41,12 @@ export const DELETED_ACTIVITY: CatalogActivity = {
 };
 
 /**
- * Builds the catalog from live records in sort order. Concurrent edits on two phones can leave a
+ * Builds the catalog from records in sort order. Concurrent edits on two phones can leave a
  * dangling or nested reference: such an activity is listed as top-level or ungrouped. A
  * subcategory's `groupId` is resolved to its parent's.
  */
-export function buildCatalog(activities: Activity[], groups: Group[]): Catalog {
+export function buildCatalog(allActivities: Activity[], groups: Group[]): Catalog {
+  const activities = allActivities.filter(activity => !activity.deleted);
   const activityIds = new Set<string | null>(activities.map(activity => activity.id));
   const groupIds = new Set<string | null>(groups.map(group => group.id));
   const topLevelIds = new Set<string | null>(
@@ -74,6 +77,7 @@ export function buildCatalog(activities: Activity[], groups: Group[]): Catalog {
     groups,
     activities: ordered,
     activitiesById: new Map(ordered.map(activity => [activity.id, activity])),
+    deletedActivityIds: allActivities.filter(({ deleted }) => deleted).map(({ id }) => id),
   };
 }
 

@@ -1,5 +1,6 @@
 import { MAX_SEARCH_LENGTH } from '../constants/repair';
-import { DELETED_ACTIVITY, type Catalog } from './catalog';
+import { listSelectableActivities, listStoredActivityIds } from './activitySelection';
+import type { Catalog } from './catalog';
 import { UserError } from './errors';
 import { countCharacters, normalizeSearchText } from './text';
 
@@ -15,12 +16,14 @@ export function parseSearchQuery(query: string, catalog: Catalog): SearchTerm[] 
     throw new UserError(`Search for at most ${MAX_SEARCH_LENGTH} characters.`);
   }
   const words = new Set(normalizeSearchText(query).split(/\s+/).filter(Boolean));
-  const names = [...catalog.activities, DELETED_ACTIVITY].map(({ id, path }) => ({
+  const names = listSelectableActivities(catalog).map(({ id, path }) => ({
     id,
     foldedPath: normalizeSearchText(path),
   }));
   return [...words].map(text => ({
     text,
-    activityIds: names.filter(({ foldedPath }) => foldedPath.includes(text)).map(({ id }) => id),
+    activityIds: names
+      .filter(({ foldedPath }) => foldedPath.includes(text))
+      .flatMap(({ id }) => listStoredActivityIds(catalog, id)),
   }));
 }
