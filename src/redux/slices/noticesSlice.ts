@@ -7,7 +7,13 @@ export interface ToastNotice {
   changeId?: number | null;
 }
 
-const initialState: { toast: ToastNotice | null } = { toast: null };
+interface NoticesState {
+  toast: ToastNotice | null;
+  /** The heights, by id, of the stacked views at the bottom edge that the toast must clear. */
+  reservedHeights: Record<string, number>;
+}
+
+const initialState: NoticesState = { toast: null, reservedHeights: {} };
 
 export const noticesSlice = createSlice({
   name: 'notices',
@@ -19,7 +25,14 @@ export const noticesSlice = createSlice({
     dismissToast(state) {
       state.toast = null;
     },
+    reserveBottomSpace(state, action: PayloadAction<{ id: string; height: number }>) {
+      state.reservedHeights[action.payload.id] = action.payload.height;
+    },
+    releaseBottomSpace(state, action: PayloadAction<string>) {
+      delete state.reservedHeights[action.payload];
+    },
   },
 });
 
-export const { showToast, dismissToast } = noticesSlice.actions;
+export const { showToast, dismissToast, reserveBottomSpace, releaseBottomSpace } =
+  noticesSlice.actions;
