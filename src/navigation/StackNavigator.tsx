@@ -40,34 +40,35 @@ function renderScreenLayout({
   return <ErrorBoundary onGoBack={navigation.goBack}>{children}</ErrorBoundary>;
 }
 
+/** Metro inlines imports, so `getComponent` defers each screen's modules until it first opens. */
 export function StackNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Activities" component={ActivitiesScreen} />
-      <Stack.Screen name="ActivityEditor" component={ActivityEditorScreen} />
-      <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
-      <Stack.Screen name="Places" component={PlacesScreen} />
-      <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
-      <Stack.Screen name="CalendarImport" component={CalendarImportScreen} />
-      <Stack.Screen name="HealthImport" component={HealthImportScreen} />
-      <Stack.Screen name="Backups" component={BackupsScreen} />
-      <Stack.Screen name="CsvExport" component={CsvExportScreen} />
-      <Stack.Screen name="CsvImport" component={CsvImportScreen} />
-      <Stack.Screen name="Widget" component={WidgetScreen} />
-      <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
-      <Stack.Screen name="Reminders" component={RemindersScreen} />
-      <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
-      <Stack.Screen name="Paywall" component={PaywallScreen} />
-      <Stack.Screen name="Invoices" component={InvoicesScreen} />
-      <Stack.Screen name="InvoiceBuilder" component={InvoiceBuilderScreen} />
-      <Stack.Screen name="Invoice" component={InvoiceScreen} />
-      <Stack.Screen name="SenderProfile" component={SenderProfileScreen} />
-      <Stack.Screen name="Timesheet" component={TimesheetScreen} />
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="Review" component={ReviewScreen} />
-      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-      <Stack.Screen name="SyncConflicts" component={SyncConflictsScreen} />
+      <Stack.Screen name="Activities" getComponent={() => ActivitiesScreen} />
+      <Stack.Screen name="ActivityEditor" getComponent={() => ActivityEditorScreen} />
+      <Stack.Screen name="EntryEditor" getComponent={() => EntryEditorScreen} />
+      <Stack.Screen name="Places" getComponent={() => PlacesScreen} />
+      <Stack.Screen name="PlaceEditor" getComponent={() => PlaceEditorScreen} />
+      <Stack.Screen name="CalendarImport" getComponent={() => CalendarImportScreen} />
+      <Stack.Screen name="HealthImport" getComponent={() => HealthImportScreen} />
+      <Stack.Screen name="Backups" getComponent={() => BackupsScreen} />
+      <Stack.Screen name="CsvExport" getComponent={() => CsvExportScreen} />
+      <Stack.Screen name="CsvImport" getComponent={() => CsvImportScreen} />
+      <Stack.Screen name="Widget" getComponent={() => WidgetScreen} />
+      <Stack.Screen name="GoalEditor" getComponent={() => GoalEditorScreen} />
+      <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
+      <Stack.Screen name="ReminderEditor" getComponent={() => ReminderEditorScreen} />
+      <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+      <Stack.Screen name="Invoices" getComponent={() => InvoicesScreen} />
+      <Stack.Screen name="InvoiceBuilder" getComponent={() => InvoiceBuilderScreen} />
+      <Stack.Screen name="Invoice" getComponent={() => InvoiceScreen} />
+      <Stack.Screen name="SenderProfile" getComponent={() => SenderProfileScreen} />
+      <Stack.Screen name="Timesheet" getComponent={() => TimesheetScreen} />
+      <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+      <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+      <Stack.Screen name="SyncConflicts" getComponent={() => SyncConflictsScreen} />
     </Stack.Navigator>
   );
 }

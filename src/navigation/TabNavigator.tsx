@@ -69,12 +69,24 @@ export function TabNavigator() {
       <Tabs.Screen name="Track" component={TrackScreen} options={buildTabOptions(Timer)} />
       <Tabs.Screen
         name="Timeline"
-        component={TimelineScreen}
+        getComponent={() => TimelineScreen}
         options={buildTabOptions(CalendarRange)}
       />
-      <Tabs.Screen name="Insights" component={InsightsScreen} options={buildTabOptions(ChartPie)} />
-      <Tabs.Screen name="Goals" component={GoalsScreen} options={buildTabOptions(Target)} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} options={buildTabOptions(Settings)} />
+      <Tabs.Screen
+        name="Insights"
+        getComponent={() => InsightsScreen}
+        options={buildTabOptions(ChartPie)}
+      />
+      <Tabs.Screen
+        name="Goals"
+        getComponent={() => GoalsScreen}
+        options={buildTabOptions(Target)}
+      />
+      <Tabs.Screen
+        name="Settings"
+        getComponent={() => SettingsScreen}
+        options={buildTabOptions(Settings)}
+      />
     </Tabs.Navigator>
   );
 }
