@@ -14,11 +14,22 @@ function runCommand(commandLine: string) {
   execFileSync(command, args, { stdio: 'inherit' });
 }
 
+/** Returns the options that react-native-xcode.sh passes to hermesc in a Release build. */
+function getCompilerOptions(): string {
+  const sourceMapPath = execFileSync('sh', ['-c', '. ios/.xcode.env; echo -n $SOURCEMAP_FILE'], {
+    encoding: 'utf8',
+    env: { PATH: process.env.PATH },
+  });
+  return sourceMapPath === '' ? '-O' : '-O -output-source-map';
+}
+
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 runCommand(
-  `npx react-native bundle --platform ios --dev false --minify false --entry-file index.js --bundle-output ${BUNDLE_PATH} --sourcemap-output ${BUNDLE_PATH}.map`,
+  `npx react-native bundle --platform ios --dev false --minify false --reset-cache --entry-file index.js --bundle-output ${BUNDLE_PATH} --sourcemap-output ${BUNDLE_PATH}.map`,
 );
-runCommand(`${HERMESC_PATH} -emit-binary -O -w -out ${BYTECODE_PATH} ${BUNDLE_PATH}`);
+runCommand(
+  `${HERMESC_PATH} -emit-binary ${getCompilerOptions()} -w -out ${BYTECODE_PATH} ${BUNDLE_PATH}`,
+);
 
 const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${BUNDLE_PATH}.map`, 'utf8'));
 const forbiddenSources = sources.filter(source => /^(dev|test)\//.test(relative('.', source)));
