@@ -101,15 +101,26 @@ export async function revertRecords(session: Session, table: RecordTable, change
     FROM journal WHERE ${condition} AND journal.content IS NOT NULL`);
 }
 
-/** True if a live entry refers to a deleted activity, and the change modified either of them. */
+/** True if the change modified a deleted activity that still has live entries. */
 export async function hasOrphanedEntries(session: Session, changeId: number): Promise<boolean> {
   const isOrphaned = sql`entries.activity_id = activities.id AND entries.deleted = 0 AND activities.deleted = 1`;
   const rows = await session.values(sql`
     SELECT 1 FROM journal CROSS JOIN activities CROSS JOIN entries
     WHERE ${matchJournalRows(RECORD_TABLES.activity, changeId)} AND ${isOrphaned}
-    UNION ALL
-    SELECT 1 FROM journal CROSS JOIN entries CROSS JOIN activities
-    WHERE ${matchJournalRows(RECORD_TABLES.entry, changeId)} AND ${isOrphaned}
+    LIMIT 1`);
+  return rows.length > 0;
+}
+
+/** True if an entry of the change has since been put on an invoice, which does not stamp it. */
+export async function hasNewlyInvoicedEntries(session: Session, changeId: number) {
+  const invoiceIdPath = `$[${listContentColumns(RECORD_TABLES.entry).indexOf('"invoice_id"')}]`;
+  const rows = await session.values(sql`
+    SELECT 1 FROM journal CROSS JOIN entries
+    WHERE ${matchJournalRows(RECORD_TABLES.entry, changeId)} AND invoice_id IS NOT NULL
+      AND invoice_id IS NOT json_extract(journal.content, ${invoiceIdPath})
+      AND invoice_id NOT IN (
+        SELECT invoices.id FROM journal CROSS JOIN invoices
+        WHERE ${matchJournalRows(RECORD_TABLES.invoice, changeId)})
     LIMIT 1`);
   return rows.length > 0;
 }

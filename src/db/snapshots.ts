@@ -33,7 +33,19 @@ export async function moveDatabase(files: DatabaseFiles, sourceName: string, tar
   }
 }
 
-/** Copies the database to a new snapshot file. SQLite refuses this inside a transaction. */
+/** Copies the database to `fileName`. SQLite refuses this inside a transaction. */
+export async function writeSnapshot(session: Session, files: DatabaseFiles, fileName: string) {
+  await deleteDatabase(files, PARTIAL_FILE_NAME);
+  try {
+    // The file gets its name only once it is complete, so an interrupted copy is never listed.
+    await session.run(sql`VACUUM INTO ${files.getPath(PARTIAL_FILE_NAME)}`);
+    await moveDatabase(files, PARTIAL_FILE_NAME, fileName);
+  } finally {
+    await deleteDatabase(files, PARTIAL_FILE_NAME);
+  }
+}
+
+/** Writes a new snapshot file, and deletes the older ones that it displaces. */
 export async function createSnapshot(
   session: Session,
   files: DatabaseFiles,
@@ -41,14 +53,7 @@ export async function createSnapshot(
   now: number,
 ) {
   const displacedSnapshots = listDisplacedSnapshots(await listSnapshots(files), reason);
-  await deleteDatabase(files, PARTIAL_FILE_NAME);
-  try {
-    // The file gets its name only once it is complete, so an interrupted copy is never listed.
-    await session.run(sql`VACUUM INTO ${files.getPath(PARTIAL_FILE_NAME)}`);
-    await moveDatabase(files, PARTIAL_FILE_NAME, formatSnapshotFileName(reason, now));
-  } finally {
-    await deleteDatabase(files, PARTIAL_FILE_NAME);
-  }
+  await writeSnapshot(session, files, formatSnapshotFileName(reason, now));
   for (const { fileName } of displacedSnapshots) {
     await deleteDatabase(files, fileName);
   }

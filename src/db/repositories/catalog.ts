@@ -16,10 +16,9 @@ export async function getCatalog(session: Session): Promise<Catalog> {
   if (cached && cached.version === version) {
     return cached.catalog;
   }
-  const clauses = sql`WHERE deleted = 0 ORDER BY sort_order, id`;
   const catalog = buildCatalog(
-    await selectRecords(session, 'activity', clauses),
-    await selectRecords(session, 'group', clauses),
+    await selectRecords(session, 'activity', sql`ORDER BY sort_order, id`),
+    await selectRecords(session, 'group', sql`WHERE deleted = 0 ORDER BY sort_order, id`),
   );
   cachedCatalogs.set(session, { version, catalog });
   return catalog;

@@ -6,8 +6,9 @@ import {
   summarizeExport,
   type ExportScope,
 } from '../../db/repositories/csv';
+import { resolveActivitySelection } from '../../rules/activitySelection';
 import { splitIntoPeriods, toDateKey } from '../../rules/calendar';
-import { expandToActivityIds, type Catalog } from '../../rules/catalog';
+import type { Catalog } from '../../rules/catalog';
 import { createRowFormatter, HEADER_LINE } from '../../rules/csv/rowWriter';
 import type { ExportFilter } from '../../types/csv';
 import type { TextFile } from '../../types/files';
@@ -16,7 +17,7 @@ import type { Services } from '../context';
 function toScope(catalog: Catalog, { range, activityIds }: ExportFilter): ExportScope {
   return {
     range,
-    activityIds: activityIds.length > 0 ? expandToActivityIds(catalog, activityIds) : null,
+    activityIds: activityIds.length > 0 ? resolveActivitySelection(catalog, activityIds) : null,
   };
 }
 
