@@ -3,15 +3,17 @@ import Share from 'react-native-share';
 import { BYTE_ORDER_MARK } from '../constants/files';
 import type { FileSharer } from '../types/files';
 
-const BYTE_ORDER_MARK_BASE64 = '77u/';
+/** The conversion to NSString drops a leading byte order mark, and stops at the first NUL. */
+const BASE64_BY_CHARACTER = new Map([
+  [BYTE_ORDER_MARK, '77u/'],
+  ['\0', 'AA=='],
+]);
+const BASE64_CHARACTER_PATTERN = new RegExp(`([${[...BASE64_BY_CHARACTER.keys()].join('')}])`);
 
 async function appendChunk(path: string, chunk: string): Promise<void> {
-  // NSString drops a leading byte order mark, so it is written as bytes.
-  if (chunk.startsWith(BYTE_ORDER_MARK)) {
-    await BlobUtil.fs.appendFile(path, BYTE_ORDER_MARK_BASE64, 'base64');
-    await BlobUtil.fs.appendFile(path, chunk.slice(BYTE_ORDER_MARK.length), 'utf8');
-  } else {
-    await BlobUtil.fs.appendFile(path, chunk, 'utf8');
+  for (const part of chunk.split(BASE64_CHARACTER_PATTERN)) {
+    const base64 = BASE64_BY_CHARACTER.get(part);
+    await BlobUtil.fs.appendFile(path, base64 ?? part, base64 ? 'base64' : 'utf8');
   }
 }
 
@@ -19,9 +21,7 @@ export const fileSharer: FileSharer = {
   async shareTextFile({ name, chunks }) {
     // The previous file is deleted here, because a share extension can outlive its sheet.
     const directory = `${BlobUtil.fs.dirs.CacheDir}/outgoing`;
-    if (await BlobUtil.fs.exists(directory)) {
-      await BlobUtil.fs.unlink(directory);
-    }
+    await BlobUtil.fs.unlink(directory);
     const path = `${directory}/${name}`;
     await BlobUtil.fs.writeFile(path, '', 'utf8');
     for (const chunk of chunks) {

@@ -17,7 +17,8 @@ function printToFile({ html, pageSize }: PrintableDocument): Promise<string> {
       () => reject(new Error(`generatePDF did not finish within ${PRINT_TIMEOUT_MS} ms`)),
       PRINT_TIMEOUT_MS,
     );
-    generatePDF({ html, ...pageSize, padding: 0, bgColor: '#FFFFFF', shouldPrintBackgrounds: true })
+    // `shouldPrintBackgrounds` would call WebKit off the main thread. The style sheet does its job.
+    generatePDF({ html, ...pageSize, padding: 0, bgColor: '#FFFFFF' })
       .then(({ filePath }) => resolve(filePath), reject)
       .finally(() => clearTimeout(timeout));
   });
