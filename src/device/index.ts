@@ -16,9 +16,11 @@ import { PlaceMap } from './PlaceMap';
 import { regionMonitor } from './regionMonitor';
 import { settingsApp } from './settingsApp';
 import { Slider } from './Slider';
+import NativeExtensions from './specs/NativeExtensions';
 
 export const iphoneDevices: Devices & DeviceViews = {
   clock: { getTime: Date.now },
+  localePreferences: NativeExtensions.getLocalePreferences(),
   databaseFiles,
   backgroundTasks,
   calendarStore,

@@ -1,6 +1,7 @@
 import { THREE_DECIMAL_CURRENCIES, ZERO_DECIMAL_CURRENCIES } from '../constants/currencies';
 import { MAX_RATE_CENTS } from '../constants/limits';
 import { HOUR_MS } from '../constants/time';
+import { createNumberFormat } from './locale';
 
 const RATE_DIGITS = 2;
 
@@ -10,7 +11,7 @@ function getFormatter(currency: string, fractionDigits: number): Intl.NumberForm
   const key = currency + fractionDigits;
   let formatter = formatters.get(key);
   if (!formatter) {
-    formatter = new Intl.NumberFormat(undefined, {
+    formatter = createNumberFormat({
       style: 'currency',
       currency,
       minimumFractionDigits: fractionDigits,

@@ -1,3 +1,5 @@
+import { formatNumber } from './locale';
+
 /** Counts code points, as SQLite's `length()` does. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -28,9 +30,7 @@ export function normalizeSearchText(text: string): string {
     .replace(VARIANT_PATTERN, variant => BASE_CHARACTERS[variant] ?? variant);
 }
 
-const countFormat = new Intl.NumberFormat();
-
 /** Formats "1 entry" or "1,200 entries". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }

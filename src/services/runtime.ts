@@ -2,6 +2,7 @@ import { DATABASE_FILE_NAME } from '../constants/database';
 import { openDatabase } from '../db/database';
 import { NewerSchemaError } from '../db/migrate';
 import { getRootMessage } from '../rules/errors';
+import { setLocalePreferences } from '../rules/locale';
 import { createTaskQueue } from '../rules/taskQueue';
 import type { Devices } from '../types/devices';
 import { createServices, type Services } from './context';
@@ -30,6 +31,7 @@ export async function openServices(devices: Devices): Promise<Services> {
 }
 
 export function createRuntime(devices: Devices): Runtime {
+  setLocalePreferences(devices.localePreferences);
   const listeners = new Set<() => void>();
   const enqueueTask = createTaskQueue();
   let state: RuntimeState = { status: 'closed' };

@@ -16,9 +16,19 @@ export interface Clock {
   getTime(): number;
 }
 
+export interface LocalePreferences {
+  /** A BCP 47 tag with the app's language and the phone's region. */
+  locale: string;
+  /** The phone's languages as BCP 47 tags, most preferred first. */
+  languages: string[];
+  uses24HourClock: boolean;
+}
+
 /** Everything outside JavaScript that the services use. An entry point hands these in. */
 export interface Devices {
   clock: Clock;
+  /** Without them, formats follow the JavaScript engine's default locale. */
+  localePreferences?: LocalePreferences;
   databaseFiles: DatabaseFiles;
   calendarStore: CalendarStore;
   geolocation: Geolocation;

@@ -1,6 +1,10 @@
 import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
 
+// Codegen does not resolve imported types, so that of src/types/devices.ts is repeated here.
+type LocalePreferences = { locale: string; languages: string[]; uses24HourClock: boolean };
+
 export interface Spec extends TurboModule {
+  getLocalePreferences(): LocalePreferences;
   beginBackgroundTask(name: string): void;
   endBackgroundTask(name: string): void;
   refreshExtensions(): Promise<void>;

@@ -1,6 +1,7 @@
 // Dates are parsed field by field, because Hermes's `Date` parser rolls 30 February over.
 import { DAY_MS } from '../../constants/time';
 import type { DateOrder } from '../../types/csv';
+import { getPreferredLanguages } from '../locale';
 import { normalizeSearchText } from '../text';
 
 /** The wall-clock midnight that a date means in each field order, or null where it is invalid. */
@@ -23,7 +24,7 @@ let dateWords: Map<string, number | null> | undefined;
 function buildDateWords(): Map<string, number | null> {
   const words = new Map<string, number | null>([['sept', 9]]);
   function addNames(field: 'weekday' | 'month', dates: number[]) {
-    for (const locale of [undefined, 'en']) {
+    for (const locale of [getPreferredLanguages(), 'en']) {
       for (const width of ['short', 'long']) {
         const formatter = new Intl.DateTimeFormat(locale, { [field]: width, timeZone: 'UTC' });
         dates.forEach((date, index) => {

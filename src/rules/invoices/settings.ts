@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { PaperFormat } from '../../constants/invoices';
+import { getLocale } from '../locale';
 import type { SettingDefinition } from '../settings';
 import { senderProfileSchema, type SenderProfile } from './draft';
 
@@ -16,7 +17,7 @@ export const PAPER_FORMAT: SettingDefinition<PaperFormat> = {
   key: 'paperFormat',
   scope: 'synced',
   schema: v.picklist(['A4', 'Letter']),
-  defaultValue: LETTER_REGION_PATTERN.test(new Intl.NumberFormat().resolvedOptions().locale)
-    ? 'Letter'
-    : 'A4',
+  get defaultValue() {
+    return LETTER_REGION_PATTERN.test(getLocale()) ? 'Letter' : 'A4';
+  },
 };
