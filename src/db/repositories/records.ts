@@ -68,8 +68,10 @@ export async function upsertRecords<Kind extends RecordKind>(
   const assignments = columns
     .filter(name => name !== '"id"')
     .map(name => `${name} = excluded.${name}`);
+  // json_each serializes `value` again at each reference, so it is materialized once per row.
   await session.run(sql`
+    WITH batch AS MATERIALIZED (SELECT value FROM json_each(${JSON.stringify(rows)}))
     INSERT INTO ${table} (${sql.raw(columns.join(', '))})
-    SELECT ${sql.raw(values.join(', '))} FROM json_each(${JSON.stringify(rows)}) AS batch WHERE true
+    SELECT ${sql.raw(values.join(', '))} FROM batch WHERE true
     ON CONFLICT (id) DO UPDATE SET ${sql.raw(assignments.join(', '))}`);
 }
