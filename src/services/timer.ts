@@ -1,8 +1,7 @@
-import { findRunningEntry } from '../db/repositories/entries';
+import { findTimerStatus } from '../db/repositories/entries';
 import { callProcedure } from '../db/repositories/procedures';
 import type { Session } from '../db/session';
 import { getUtcOffset } from '../rules/calendar';
-import { isTicking } from '../rules/entryTiming';
 import type { Services } from './context';
 import { createId } from './ids';
 
@@ -16,12 +15,12 @@ export function stopRunningEntry(session: Session, now: number) {
   return callProcedure(session, 'timer_stop', getZonedTime(now));
 }
 
+function buildStartArguments(now: number, activityId: string) {
+  return { ...getZonedTime(now), entry_id: createId(), activity_id: activityId };
+}
+
 function startActivity(session: Session, now: number, activityId: string) {
-  return callProcedure(session, 'timer_start', {
-    ...getZonedTime(now),
-    entry_id: createId(),
-    activity_id: activityId,
-  });
+  return callProcedure(session, 'timer_start', buildStartArguments(now, activityId));
 }
 
 export function startTimer({ database }: Services, activityId: string) {
@@ -31,15 +30,16 @@ export function startTimer({ database }: Services, activityId: string) {
 /** Handles a tap on a tile. It decides inside the transaction, because the screen may be stale. */
 export function toggleTimer({ database }: Services, activityId: string) {
   return database.write<ToggleOutcome>(async (session, now) => {
-    const running = await findRunningEntry(session);
-    if (running?.activityId === activityId && isTicking(running)) {
+    const running = await findTimerStatus(session);
+    if (!running) {
+      await callProcedure(session, 'timer_start_idle', buildStartArguments(now, activityId));
+      return 'started';
+    }
+    if (running.activityId === activityId && !running.isPaused) {
       await stopRunningEntry(session, now);
       return 'stopped';
     }
     await startActivity(session, now, activityId);
-    if (!running) {
-      return 'started';
-    }
     return running.activityId === activityId ? 'resumed' : 'switched';
   });
 }

@@ -77,6 +77,14 @@ export async function findRunningEntry(session: Session): Promise<Entry | null> 
   return entry ?? null;
 }
 
+/** A cheaper query than `findRunningEntry`. Returns null if no timer is running. */
+export async function findTimerStatus(session: Session) {
+  const [row] = await session.values<[string, number | null]>(
+    sql`SELECT activity_id, pause_started_at FROM entries WHERE end_at IS NULL AND deleted = 0`,
+  );
+  return row ? { activityId: row[0], isPaused: row[1] !== null } : null;
+}
+
 /** Returns the activity that "Continue last" would time. */
 export async function findContinuableActivityId(session: Session): Promise<string | null> {
   const [row] = await session.values<[string]>(sql`SELECT activity_id FROM continuable_entry`);

@@ -12,6 +12,7 @@ interface ZonedTime {
 /** The parameters of the procedures in `../routines`, under their SQL names. */
 interface ProcedureArguments {
   timer_start: ZonedTime & { entry_id: string; activity_id: string };
+  timer_start_idle: ZonedTime & { entry_id: string; activity_id: string };
   timer_stop: ZonedTime;
   timer_pause: { now: number };
   timer_resume: { now: number };
