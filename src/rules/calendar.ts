@@ -105,9 +105,13 @@ export function addDays(instant: number, dayCount: number): number {
   return dayCount === 0 ? instant : dayjs(instant).add(dayCount, 'day').valueOf();
 }
 
-/** Returns the local date of `instant` as `YYYY-MM-DD`. */
+/** Returns the local date of `instant` as `YYYY-MM-DD`. Day.js's `format` is too slow per entry. */
 export function toDateKey(instant: number): string {
-  return dayjs(instant).format('YYYY-MM-DD');
+  const date = new Date(instant);
+  const year = String(date.getFullYear()).padStart(4, '0');
+  const month = String(date.getMonth() + 1).padStart(2, '0');
+  const day = String(date.getDate()).padStart(2, '0');
+  return `${year}-${month}-${day}`;
 }
 
 /** Returns the first instant of the local date `YYYY-MM-DD`. */

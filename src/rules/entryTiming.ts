@@ -19,6 +19,11 @@ export function getDuration(timing: EntryTiming, now: number): number {
   return sumLengths(getSegments(timing, now));
 }
 
+/** Returns the tracked time of an entry that lies within `range`. */
+export function getDurationWithin(timing: EntryTiming, range: Interval, now: number): number {
+  return sumLengths(clipIntervals(getSegments(timing, now), range));
+}
+
 /** Builds a stopped timing from sorted, disjoint segments. Returns null if there are none. */
 export function buildTiming(segments: readonly Interval[]): (EntryTiming & Interval) | null {
   const first = segments[0];

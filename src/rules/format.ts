@@ -1,21 +1,34 @@
 // Display formats. Clock format and date order follow the phone's region.
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../constants/time';
 import type { Interval } from '../types/time';
-import { countDaysBetween, toWallClock } from './calendar';
+import { countDaysBetween, floorToMinute, toWallClock } from './calendar';
+import { memoize } from './memoize';
 
 /**
  * An Intl formatter is slow to create and keeps the time zone that it was created in. Each one is
  * therefore created once, in UTC, and given wall-clock time.
  */
-export function createDateFormatter(options: Intl.DateTimeFormatOptions) {
+function createWallClockFormatter(options: Intl.DateTimeFormatOptions) {
   let formatter: Intl.DateTimeFormat | undefined;
-  return (instant: number): string => {
+  return (wallClock: number): string => {
     formatter ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
-    return formatter.format(toWallClock(instant));
+    return formatter.format(wallClock);
   };
 }
 
-export const formatTime = createDateFormatter({ timeStyle: 'short' });
+export function createDateFormatter(options: Intl.DateTimeFormatOptions) {
+  const formatWallClock = createWallClockFormatter(options);
+  return (instant: number): string => formatWallClock(toWallClock(instant));
+}
+
+/** Each Intl call is slow too. The cache holds at most one text per minute of the day. */
+const formatTimeSinceMidnight = memoize(createWallClockFormatter({ timeStyle: 'short' }));
+
+export function formatTime(instant: number): string {
+  const wallClock = floorToMinute(toWallClock(instant));
+  return formatTimeSinceMidnight(wallClock - Math.floor(wallClock / DAY_MS) * DAY_MS);
+}
+
 export const formatDate = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 export const formatDayAndMonth = createDateFormatter({ day: 'numeric', month: 'short' });
 export const formatMonthAndYear = createDateFormatter({ month: 'long', year: 'numeric' });
@@ -61,7 +74,7 @@ export function describeDay(instant: number, now: number): { title: string; subt
 
 /** Formats the time of `instant`, with its date unless it is on the same day as `reference`. */
 export function formatTimeRelativeTo(instant: number, reference: number): string {
-  return countDaysBetween(reference, instant) === 0
+  return instant === reference || countDaysBetween(reference, instant) === 0
     ? formatTime(instant)
     : `${formatDayAndMonth(instant)}, ${formatTime(instant)}`;
 }

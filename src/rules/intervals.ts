@@ -1,12 +1,11 @@
 import type { Interval } from '../types/time';
-import { sumValues } from './collections';
 
 export function getLength(interval: Interval): number {
   return interval.end - interval.start;
 }
 
 export function sumLengths(intervals: readonly Interval[]): number {
-  return sumValues(intervals.map(getLength));
+  return intervals.reduce((total, interval) => total + getLength(interval), 0);
 }
 
 export function containsInstant(interval: Interval, instant: number): boolean {
@@ -15,12 +14,15 @@ export function containsInstant(interval: Interval, instant: number): boolean {
 
 /** Returns the non-empty parts of `intervals` that lie within `bounds`. */
 export function clipIntervals(intervals: readonly Interval[], bounds: Interval): Interval[] {
-  return intervals
-    .map(({ start, end }) => ({
-      start: Math.max(start, bounds.start),
-      end: Math.min(end, bounds.end),
-    }))
-    .filter(interval => interval.start < interval.end);
+  const clipped: Interval[] = [];
+  for (const interval of intervals) {
+    const start = Math.max(interval.start, bounds.start);
+    const end = Math.min(interval.end, bounds.end);
+    if (start < end) {
+      clipped.push({ start, end });
+    }
+  }
+  return clipped;
 }
 
 /** Returns the union as sorted, disjoint intervals. Adjacent intervals are joined. */
@@ -42,7 +44,8 @@ export function subtractIntervals(
   intervals: readonly Interval[],
   removals: readonly Interval[],
 ): Interval[] {
-  const mergedRemovals = mergeIntervals(removals);
+  // Most entries have no pause, and this runs once per entry.
+  const mergedRemovals = removals.length > 1 ? mergeIntervals(removals) : removals;
   const remainder: Interval[] = [];
   for (const interval of intervals) {
     let cursor = interval.start;

@@ -3,9 +3,9 @@ import type { Entry } from '../types/records';
 import type { Interval } from '../types/time';
 import { floorToSecond } from './calendar';
 import { groupBy } from './collections';
-import { getSegments, isTicking } from './entryTiming';
+import { getDurationWithin, getSegments, isTicking } from './entryTiming';
 import { findGaps } from './gaps';
-import { clipIntervals, subtractIntervals, sumLengths } from './intervals';
+import { clipIntervals, subtractIntervals } from './intervals';
 
 export const HOUR_HEIGHT = 72;
 export const MIN_BLOCK_HEIGHT = 44;
@@ -35,7 +35,7 @@ export function isBlockGrowing(block: TimelineBlock, now: number): boolean {
 }
 
 export function getBlockDuration(block: TimelineBlock, now: number): number {
-  return sumLengths(clipIntervals(getSegments(block.entry, now), block));
+  return getDurationWithin(block.entry, block, now);
 }
 
 /** An entry is one block, except that it is split at each pause that holds another entry's time. */
@@ -55,7 +55,8 @@ function buildBlocks(entries: Entry[], day: Interval, now: number): TimelineBloc
         !block ||
         clipIntervals(allSegments, { start: block.end, end: segment.start }).length > 0
       ) {
-        block = { ...segment, entry, segments: [], columnIndex: 0, columnCount: 1 };
+        const { start, end } = segment;
+        block = { start, end, entry, segments: [], columnIndex: 0, columnCount: 1 };
         blocks.push(block);
       }
       block.segments.push(segment);

@@ -2,9 +2,8 @@ import type { Entry, EntryTiming } from '../types/records';
 import type { Interval } from '../types/time';
 import { getPeriodBounds } from './calendar';
 import { getActivity, type Catalog, type CatalogActivity } from './catalog';
-import { groupBy, sumValues } from './collections';
-import { getSegments } from './entryTiming';
-import { clipIntervals, sumLengths } from './intervals';
+import { groupBy } from './collections';
+import { getDurationWithin } from './entryTiming';
 import { calculatePercentages } from './percentages';
 
 export interface TimesheetDay extends Interval {
@@ -66,15 +65,14 @@ export function buildTimesheetDay(
 }
 
 export function buildBreakdown(days: readonly TimesheetDay[]): BreakdownRow[] {
-  const byActivity = groupBy(
-    days.flatMap(day => [...day.durations]),
-    ([activity]) => activity,
-  );
-  const rows = [...byActivity]
-    .map(([activity, group]) => ({
-      activity,
-      durationMs: sumValues(group.map(([, durationMs]) => durationMs)),
-    }))
+  const totalsByActivity = new Map<CatalogActivity, number>();
+  for (const day of days) {
+    day.durations.forEach((durationMs, activity) =>
+      totalsByActivity.set(activity, (totalsByActivity.get(activity) ?? 0) + durationMs),
+    );
+  }
+  const rows = [...totalsByActivity]
+    .map(([activity, durationMs]) => ({ activity, durationMs }))
     .sort((a, b) => b.durationMs - a.durationMs);
   const percentages = calculatePercentages(rows.map(row => row.durationMs));
   return rows.map((row, index) => ({ ...row, percentage: percentages[index] ?? 0 }));
@@ -98,7 +96,7 @@ export function buildTimesheetEntries(
       note: entry.note,
       start: Math.max(entry.start, range.start),
       end: (entry.end ?? now) > range.end ? range.end : entry.end,
-      durationMs: sumLengths(clipIntervals(getSegments(entry, now), range)),
+      durationMs: getDurationWithin(entry, range, now),
     }))
     .filter(entry => entry.durationMs > 0)
     .sort((a, b) => a.start - b.start);

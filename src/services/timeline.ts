@@ -3,9 +3,8 @@ import { listEntriesInRange } from '../db/repositories/entries';
 import { sumTrackedTime } from '../db/repositories/totals';
 import { getPeriodBounds, splitIntoPeriods } from '../rules/calendar';
 import { getActivity, type Catalog } from '../rules/catalog';
-import { sumValues } from '../rules/collections';
-import { getSegments, isTicking } from '../rules/entryTiming';
-import { clipIntervals, containsInstant } from '../rules/intervals';
+import { getDurationWithin, isTicking } from '../rules/entryTiming';
+import { containsInstant } from '../rules/intervals';
 import type { Entry } from '../types/records';
 import type { Interval } from '../types/time';
 import type { Services } from './context';
@@ -28,14 +27,16 @@ export function loadTimelineDay(
 ): Promise<TimelineDay> {
   return database.read(async (session, now) => {
     const bounds = getPeriodBounds('day', instant ?? now);
-    const [totals = {}] = await sumTrackedTime(session, [bounds], now);
-    const entries = (await listEntriesInRange(session, bounds)).filter(
-      entry =>
-        clipIntervals(getSegments(entry, now), bounds).length > 0 ||
-        (isTicking(entry) && containsInstant(bounds, now)),
-    );
-    const catalog = await getCatalog(session);
-    return { loadedAt: now, bounds, catalog, entries, totalMs: sumValues(Object.values(totals)) };
+    const entries: Entry[] = [];
+    let totalMs = 0;
+    for (const entry of await listEntriesInRange(session, bounds)) {
+      const durationMs = getDurationWithin(entry, bounds, now);
+      if (durationMs > 0 || (isTicking(entry) && containsInstant(bounds, now))) {
+        entries.push(entry);
+        totalMs += durationMs;
+      }
+    }
+    return { loadedAt: now, bounds, catalog: await getCatalog(session), entries, totalMs };
   });
 }
 

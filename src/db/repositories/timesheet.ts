@@ -4,22 +4,41 @@ import type { Interval } from '../../types/time';
 import { isOneOf, selectJson, type Session } from '../session';
 import { buildEntriesInRange } from './entries';
 
+/** Without field names, the JSON is half as long. */
+type TimesheetRow = [
+  activityId: string,
+  note: string,
+  start: number,
+  end: number | null,
+  pauses: Interval[],
+  pausedMs: number,
+  pauseStartedAt: number | null,
+];
+
 /** Lists up to `limit` entries of `activityIds` that intersect `range`, in no particular order. */
-export function listTimesheetEntries(
+export async function listTimesheetEntries(
   session: Session,
-  { start, end }: Interval,
+  range: Interval,
   activityIds: Iterable<string>,
   limit: number,
 ): Promise<TimesheetSourceEntry[]> {
-  return selectJson(
+  const rows = await selectJson<TimesheetRow[]>(
     session,
-    sql`SELECT json_group_array(json_object(
-        'activityId', activity_id, 'note', note, 'start', start_at, 'end', end_at,
-        'pauses', json(pauses), 'pausedMs', paused_ms, 'pauseStartedAt', pause_started_at))
+    sql`SELECT json_group_array(
+        json_array(activity_id, note, start_at, end_at, json(pauses), paused_ms, pause_started_at))
       FROM (
         SELECT activity_id, note, start_at, end_at, pauses, paused_ms, pause_started_at
-        FROM ${buildEntriesInRange(start, end)}
+        FROM ${buildEntriesInRange(range.start, range.end)}
         WHERE ${isOneOf(sql`activity_id`, activityIds)} LIMIT ${limit}
       )`,
   );
+  return rows.map(([activityId, note, start, end, pauses, pausedMs, pauseStartedAt]) => ({
+    activityId,
+    note,
+    start,
+    end,
+    pauses,
+    pausedMs,
+    pauseStartedAt,
+  }));
 }

@@ -94,7 +94,7 @@ const TRACKED_TIME: Measure = {
 
 /**
  * Sums tracked time per activity for each of `ranges`, without pauses and with the running entry
- * up to `now`. Every total that the app shows comes from this function.
+ * up to `now`. It is the SQL equivalent of summing `getDurationWithin`.
  */
 export function sumTrackedTime(
   session: Session,

@@ -5,8 +5,14 @@ export interface Markup {
 
 type MarkupValue = string | number | false | Markup | readonly Markup[];
 
+const SPECIAL_CHARACTER = /[&<>"']/;
+const SPECIAL_CHARACTERS = new RegExp(SPECIAL_CHARACTER, 'g');
+
+/** Most text needs no escaping, and testing for that is much faster than replacing. */
 function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
+  return SPECIAL_CHARACTER.test(text)
+    ? text.replace(SPECIAL_CHARACTERS, character => `&#${character.charCodeAt(0)};`)
+    : text;
 }
 
 function renderValue(value: MarkupValue): string {

@@ -27,8 +27,8 @@ const ROWS_PER_GROUP = 12;
 const formatShortWeekday = createDateFormatter({ weekday: 'short' });
 const formatDayOfMonth = createDateFormatter({ day: 'numeric' });
 
-function renderRowGroups(rows: Markup[], groupSize: number): Markup[] {
-  return splitIntoChunks(rows, groupSize).map(group => markup`<tbody>${group}</tbody>`);
+function renderRowGroups(rows: Markup[]): Markup[] {
+  return splitIntoChunks(rows, ROWS_PER_GROUP).map(group => markup`<tbody>${group}</tbody>`);
 }
 
 function renderDurationCell(durationMs: number): Markup {
@@ -74,7 +74,7 @@ function renderBreakdown({ breakdown, totalMs }: Timesheet): Markup {
       <th class="number" style="width: 50pt">Share</th>
       <th class="number" style="width: 60pt">Time</th>
     </tr></thead>
-    ${renderRowGroups([...rows, totalRow], ROWS_PER_GROUP)}
+    ${renderRowGroups([...rows, totalRow])}
   </table>`;
 }
 
@@ -105,21 +105,22 @@ function renderWeekGrid(days: TimesheetDay[]): Markup {
     <thead><tr>
       <th>Activity</th>${dayHeaders}<th class="number" style="width: 50pt">Total</th>
     </tr></thead>
-    ${renderRowGroups([...rows, totalRow], ROWS_PER_GROUP)}
+    ${renderRowGroups([...rows, totalRow])}
   </table>`;
 }
 
+/** Each row is its own group, so a page can end after any of them. */
 function renderEntryRows(entries: TimesheetEntry[]): Markup[] {
   const formatEntryDate = memoizeFormat(formatDate, instant =>
     Math.floor(toWallClock(instant) / DAY_MS),
   );
   return entries.map(
-    entry => markup`<tr>
+    entry => markup`<tbody><tr>
       <td>${formatEntryDate(entry.start)}</td>
       <td>${formatTimeRange(entry)}</td>
       ${renderDescriptionCell(entry.activityName, entry.note)}
       ${renderDurationCell(entry.durationMs)}
-    </tr>`,
+    </tr></tbody>`,
   );
 }
 
@@ -132,7 +133,7 @@ function renderEntryTable({ entries }: Timesheet): Markup {
       <th>Activity and note</th>
       <th class="number" style="width: 54pt">Time</th>
     </tr></thead>
-    ${renderRowGroups(renderEntryRows(entries), 1)}
+    ${renderEntryRows(entries)}
   </table>`;
 }
 
