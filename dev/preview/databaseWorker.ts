@@ -9,7 +9,10 @@ async function createHandlers() {
 
   return {
     open(fileName: string) {
-      databases.set(fileName, new pool.OpfsSAHPoolDb(`/${fileName}`));
+      const database = new pool.OpfsSAHPoolDb(`/${fileName}`);
+      // This VFS never rolls back a hot journal, and supports WAL only with exclusive locking.
+      database.exec('PRAGMA locking_mode = EXCLUSIVE');
+      databases.set(fileName, database);
     },
     query(fileName: string, sql: string, params?: SqlValue[]) {
       const database = databases.get(fileName);
