@@ -2,6 +2,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../constants/time';
 import type { Interval } from '../types/time';
 import { countDaysBetween, floorToMinute, toWallClock } from './calendar';
+import { createDateTimeFormat, formatNumber } from './locale';
 import { memoize } from './memoize';
 
 /**
@@ -11,7 +12,7 @@ import { memoize } from './memoize';
 function createWallClockFormatter(options: Intl.DateTimeFormatOptions) {
   let formatter: Intl.DateTimeFormat | undefined;
   return (wallClock: number): string => {
-    formatter ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+    formatter ??= createDateTimeFormat({ ...options, timeZone: 'UTC' });
     return formatter.format(wallClock);
   };
 }
@@ -55,7 +56,7 @@ const FIRST_SUNDAY_UTC = 3 * DAY_MS;
 
 /** Lists the seven weekdays in display order. `weekday` 0 is Sunday. */
 export function listWeekdays(weekStartsOn: number, width: 'long' | 'short' | 'narrow') {
-  const formatter = new Intl.DateTimeFormat(undefined, { weekday: width, timeZone: 'UTC' });
+  const formatter = createDateTimeFormat({ weekday: width, timeZone: 'UTC' });
   return Array.from({ length: 7 }, (_, index) => {
     const weekday = (weekStartsOn + index) % 7;
     return { weekday, name: formatter.format(FIRST_SUNDAY_UTC + weekday * DAY_MS) };
@@ -111,7 +112,7 @@ function splitDuration(durationMs: number) {
 export function formatDuration(durationMs: number): string {
   const { hours, minutes, seconds } = splitDuration(durationMs);
   if (hours > 0) {
-    return `${hours < 1000 ? hours : hours.toLocaleString()}h ${padTwoDigits(minutes)}m`;
+    return `${hours < 1000 ? hours : formatNumber(hours)}h ${padTwoDigits(minutes)}m`;
   }
   return minutes === 0 && seconds > 0 ? `${seconds}s` : `${minutes}m`;
 }

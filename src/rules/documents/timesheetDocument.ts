@@ -10,6 +10,7 @@ import {
   formatHoursAndMinutes,
   formatTimeRange,
 } from '../format';
+import { formatNumber } from '../locale';
 import {
   buildBreakdown,
   listTrackedWeeks,
@@ -47,7 +48,7 @@ function renderHeading({ range, days, totalMs, entries, senderName }: Timesheet)
     </header>
     <section class="columns">
       ${senderName !== '' && markup`<div><h2>Name</h2><p class="user-text">${senderName}</p></div>`}
-      <div><h2>Entries</h2><p>${entries.length.toLocaleString()}</p></div>
+      <div><h2>Entries</h2><p>${formatNumber(entries.length)}</p></div>
       <div><h2>Days tracked</h2><p>${trackedDayCount}</p></div>
       <div><h2>Per day tracked</h2><p>${formatHoursAndMinutes(averageMs)}</p></div>
     </section>`;
