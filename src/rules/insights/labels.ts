@@ -12,6 +12,7 @@ import {
   formatHour,
   formatMonthAndYear,
 } from '../format';
+import { formatNumber } from '../locale';
 import { countDays, getPeriodRange, type PeriodContext } from './period';
 
 const MIN_HOURS_WITHOUT_MINUTES = 100;
@@ -27,15 +28,13 @@ const formatShortWeekdayAndDate = createDateFormatter({
 });
 
 export function formatDayCount(dayCount: number): string {
-  return dayCount === 1 ? '1 day' : `${dayCount.toLocaleString()} days`;
+  return dayCount === 1 ? '1 day' : `${formatNumber(dayCount)} days`;
 }
 
 /** Like `formatDuration`, but omits the minutes from 100 hours up. */
 export function formatCompactDuration(durationMs: number): string {
   const hours = Math.floor(durationMs / HOUR_MS);
-  return hours < MIN_HOURS_WITHOUT_MINUTES
-    ? formatDuration(durationMs)
-    : `${hours.toLocaleString()}h`;
+  return hours < MIN_HOURS_WITHOUT_MINUTES ? formatDuration(durationMs) : `${formatNumber(hours)}h`;
 }
 
 /** Formats "0", "30m", "1h 30m" or "2h". */

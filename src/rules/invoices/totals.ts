@@ -1,5 +1,6 @@
 import type { InvoiceLine, InvoiceTax, InvoiceTotals } from '../../types/invoices';
 import { sumValues } from '../collections';
+import { formatNumber } from '../locale';
 import { divideRoundingHalfUp, parseDecimalInput } from '../money';
 
 const TAX_RATE_DIGITS = 3;
@@ -37,7 +38,7 @@ export function listTaxRows(invoice: InvoiceTax & InvoiceTotals) {
   if (invoice.taxRate === null) {
     return [];
   }
-  const percentage = (invoice.taxRate / TAX_RATE_PER_PERCENT).toLocaleString();
+  const percentage = formatNumber(invoice.taxRate / TAX_RATE_PER_PERCENT);
   return [
     { label: 'Subtotal', amountCents: invoice.subtotalCents },
     { label: `${invoice.taxLabel || 'Tax'} ${percentage}%`, amountCents: invoice.taxCents },
