@@ -32,7 +32,14 @@ export function createBrowserDatabaseFiles() {
 
   const databaseFiles: DatabaseFiles = {
     async open(fileName) {
-      await callWorker('open', fileName);
+      const isFirstConnection = await callWorker('open', fileName);
+      if (!isFirstConnection) {
+        // The storage allows one connection per file, so a second one shares the first.
+        return {
+          query: (sql, params) => callWorker('queryCommitted', fileName, sql, params),
+          close: async () => undefined,
+        };
+      }
       return {
         query: (sql, params) => callWorker('query', fileName, sql, params),
         close: () => callWorker('close', fileName),

@@ -27,6 +27,11 @@ export interface WriteResult<Result = void> {
 /** Operations run one at a time. Awaiting one from inside another deadlocks: pass `session` on. */
 export interface Database {
   read<Result>(operation: Operation<Result>): Promise<Result>;
+  /**
+   * A long read on its own connection, so that it delays no `read` or `write`. It sees every write
+   * that was requested before it. Such reads have their own queue.
+   */
+  readConcurrently<Result>(operation: Operation<Result>): Promise<Result>;
   /** The write path: one transaction that stamps, journals and announces what it modifies. */
   write<Result>(operation: Operation<Result>): Promise<WriteResult<Result>>;
   /** A transaction with no stamping, undo or announcement, for pulled records and local state. */
@@ -63,10 +68,11 @@ async function openConnection(
 }
 
 export async function openDatabase(fileName: string, devices: DatabaseDevices): Promise<Database> {
-  const { clock, backgroundTasks } = devices;
+  const { clock, backgroundTasks, databaseFiles } = devices;
   const connection = await backgroundTasks.runTask(() => openConnection(fileName, devices));
   const session = createSession(connection);
   const enqueueTask = createTaskQueue();
+  const enqueueConcurrentRead = createTaskQueue();
   const listeners = new Set<(cause: ChangeCause) => void>();
   let lastChangeId = 0;
 
@@ -87,6 +93,19 @@ export async function openDatabase(fileName: string, devices: DatabaseDevices): 
       const now = clock.getTime();
       return enqueueTask(() => operation(session, now));
     },
+    readConcurrently(operation) {
+      const now = clock.getTime();
+      const earlierOperations = enqueueTask(async () => undefined);
+      return enqueueConcurrentRead(async () => {
+        await earlierOperations;
+        const readConnection = await databaseFiles.open(fileName);
+        try {
+          return await operation(createSession(readConnection), now);
+        } finally {
+          await readConnection.close();
+        }
+      });
+    },
     async write(operation) {
       const changeId = ++lastChangeId;
       const outcome = await writeUntracked(async (_session, now) => {
@@ -104,6 +123,6 @@ export async function openDatabase(fileName: string, devices: DatabaseDevices): 
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => enqueueTask(() => connection.close()),
+    close: () => enqueueConcurrentRead(() => enqueueTask(() => connection.close())),
   };
 }
