@@ -4,6 +4,7 @@ import { startEntitlementWorker } from './entitlementWorker';
 import { startExtensionsWorker } from './extensions/extensionsWorker';
 import { startNotificationWorker } from './notifications/worker';
 import { startRegionWorker } from './regionWorker';
+import { startSearchIndexWorker } from './repair/searchIndexWorker';
 import { startSyncWorker } from './sync/controls';
 
 /** Starts work that follows announced changes, and returns the function that stops it. */
@@ -16,6 +17,7 @@ const WORKERS: Worker[] = [
   startExtensionsWorker,
   startRegionWorker,
   startSnapshotWorker,
+  startSearchIndexWorker,
 ];
 
 export function startWorkers(services: Services): () => void {

@@ -7,7 +7,7 @@ import { entries } from '../schema/entries';
 import { isLive, isOneOf, selectJson, type Session } from '../session';
 import { selectRecords } from './records';
 
-const FOLD_BATCH_SIZE = 2000;
+const FOLD_BATCH_SIZE = 500;
 
 export async function hasUnfoldedNotes(session: Session): Promise<boolean> {
   const rows = await session.values(sql`SELECT 1 FROM folded_notes WHERE folded IS NULL LIMIT 1`);

@@ -22,7 +22,7 @@ export interface SearchResults {
 }
 
 /** One transaction per batch keeps the write lock short after a large import. */
-async function foldPendingNotes({ database }: Services) {
+export async function foldPendingNotes({ database }: Services) {
   while (await database.read(hasUnfoldedNotes)) {
     await database.writeUntracked(foldNoteBatch);
   }
