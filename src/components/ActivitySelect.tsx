@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { CatalogActivity } from '../rules/catalog';
 import { toggleItem } from '../rules/collections';
@@ -23,12 +24,23 @@ export function ActivitySelect({
   onChange,
   isOptional,
 }: ActivitySelectProps) {
+  const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const selected = activities.find(activity => activity.id === value);
 
   function selectActivity(activityId: string | null) {
     setIsOpen(false);
     onChange(activityId);
+  }
+
+  if (activities.length === 0 && !isOptional) {
+    return (
+      <Button
+        label="Create an activity"
+        variant="secondary"
+        onPress={() => navigation.navigate('ActivityEditor', {})}
+      />
+    );
   }
 
   return (

@@ -1,3 +1,4 @@
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ThemeColors } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
@@ -6,6 +7,13 @@ import { styles, textVariants } from './AppText.styles';
 export const MAX_FONT_SCALE = 2;
 /** For text in a box of fixed size, such as a timeline block or a calendar cell. */
 export const COMPACT_FONT_SCALE = 1.2;
+
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Limits the text size in a bar that does not scroll, which leaves room for the content. */
+export function CompactText({ children }: { children: ReactNode }) {
+  return <MaxFontScaleContext value={COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof textVariants;
@@ -24,9 +32,10 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         textVariants[variant],

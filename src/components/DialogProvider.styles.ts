@@ -6,11 +6,11 @@ export const useStyles = defineStyles(colors => ({
   backdrop: {
     ...StyleSheet.absoluteFill,
     justifyContent: 'center',
-    padding: 22,
+    paddingHorizontal: 22,
     backgroundColor: colors.backdrop,
   },
   card: {
-    maxHeight: '88%',
+    maxHeight: '94%',
     borderRadius: 24,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.raised,

@@ -1,7 +1,13 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { DialogContext, type DialogRequest, type ShowDialog } from '../hooks/useDialog';
+import {
+  DialogContext,
+  DialogListenersContext,
+  type DialogRequest,
+  type ShowDialog,
+} from '../hooks/useDialog';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { useStyles } from './DialogProvider.styles';
@@ -14,14 +20,20 @@ interface PendingDialog extends DialogRequest<unknown> {
 /** Shows dialogs one at a time. They are plain views, since iOS drops a Modal during a transition. */
 export function DialogProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const [queue, setQueue] = useState<PendingDialog[]>([]);
+  const [listeners] = useState(() => new Set<() => void>());
   const [dialog] = queue;
   useAnnouncement(dialog?.title);
 
-  const showDialog = useCallback<ShowDialog>(request => {
-    Keyboard.dismiss();
-    return new Promise(resolve => setQueue(pending => [...pending, { ...request, resolve }]));
-  }, []);
+  const showDialog = useCallback<ShowDialog>(
+    request => {
+      Keyboard.dismiss();
+      listeners.forEach(listener => listener());
+      return new Promise(resolve => setQueue(pending => [...pending, { ...request, resolve }]));
+    },
+    [listeners],
+  );
 
   function closeDialog(value: unknown) {
     setQueue(pending => pending.filter(other => other !== dialog));
@@ -31,15 +43,15 @@ export function DialogProvider({ children }: { children: ReactNode }) {
   return (
     <DialogContext value={showDialog}>
       <View aria-hidden={dialog !== undefined} collapsable={false} style={layout.fill}>
-        {children}
+        <DialogListenersContext value={listeners}>{children}</DialogListenersContext>
       </View>
       {dialog && (
         <View
           role="alertdialog"
-          aria-modal
+          accessibilityViewIsModal
           aria-label={dialog.title}
           onAccessibilityEscape={() => closeDialog(null)}
-          style={styles.backdrop}
+          style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
         >
           <View style={styles.card}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

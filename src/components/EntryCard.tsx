@@ -8,6 +8,7 @@ import { getDuration } from '../rules/entryTiming';
 import { formatDuration, formatTimeRange } from '../rules/format';
 import type { Entry } from '../types/records';
 import { ActivityIcon } from './ActivityIcon';
+import { AdaptiveRow } from './AdaptiveRow';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { styles } from './EntryCard.styles';
@@ -54,10 +55,26 @@ export function EntryCard({
 }: EntryCardProps) {
   const durationText =
     entry.end === null ? 'running' : formatDuration(getDuration(entry, entry.end));
+  const figures = (
+    <>
+      <AppText variant="cardTitle" tabular>
+        <EntryDuration timing={entry} />
+      </AppText>
+      {currency !== undefined && entry.rateCentsSnapshot !== null && (
+        <AppText variant="captionMedium" color="success" tabular>
+          <EntryEarnings timing={entry} rateCents={entry.rateCentsSnapshot} currency={currency} />
+        </AppText>
+      )}
+    </>
+  );
   const card = (
     <Card edgeColor={activity.color} style={[layout.row, styles.card]}>
-      {isSelected === undefined ? leading : <SelectionMark isSelected={isSelected} />}
-      <View style={layout.fill}>
+      {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+      <AdaptiveRow
+        icon={isSelected === undefined && leading}
+        trailing={figures}
+        style={layout.fill}
+      >
         <AppText variant="cardTitle" numberOfLines={2}>
           {activity.path}
         </AppText>
@@ -69,17 +86,7 @@ export function EntryCard({
             {entry.note}
           </AppText>
         )}
-      </View>
-      <View style={styles.figures}>
-        <AppText variant="cardTitle" tabular>
-          <EntryDuration timing={entry} />
-        </AppText>
-        {currency !== undefined && entry.rateCentsSnapshot !== null && (
-          <AppText variant="captionMedium" color="success" tabular>
-            <EntryEarnings timing={entry} rateCents={entry.rateCentsSnapshot} currency={currency} />
-          </AppText>
-        )}
-      </View>
+      </AdaptiveRow>
       {trailing}
     </Card>
   );

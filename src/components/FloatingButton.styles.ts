@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 import { SHADOWS, SPACING } from '../constants/theme';
 
 export const styles = StyleSheet.create({
-  button: {
+  frame: {
     position: 'absolute',
     right: SPACING.screen,
-    bottom: 14,
-    borderRadius: 18,
-    boxShadow: SHADOWS.floating,
+    bottom: 0,
+    paddingBottom: 14,
+    pointerEvents: 'box-none',
   },
-  aboveToast: { bottom: 86 },
+  button: { borderRadius: 18, boxShadow: SHADOWS.floating },
 });

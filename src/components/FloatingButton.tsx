@@ -1,4 +1,6 @@
-import { useAppSelector } from '../redux/store';
+import { View } from 'react-native';
+import { useToastClearance } from '../hooks/useToastClearance';
+import { CompactText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { styles } from './FloatingButton.styles';
 
@@ -6,6 +8,12 @@ import { styles } from './FloatingButton.styles';
 export const FLOATING_BUTTON_CLEARANCE = 84;
 
 export function FloatingButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) {
-  const isToastVisible = useAppSelector(state => state.notices.toast !== null);
-  return <Button {...props} style={[styles.button, isToastVisible && styles.aboveToast]} />;
+  const handleLayout = useToastClearance();
+  return (
+    <View onLayout={handleLayout} style={styles.frame}>
+      <CompactText>
+        <Button {...props} style={styles.button} />
+      </CompactText>
+    </View>
+  );
 }

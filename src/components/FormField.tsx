@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { AdaptiveRow } from './AdaptiveRow';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { layout } from './layout.styles';
 
 interface FormFieldProps {
   label: string;
@@ -26,12 +25,11 @@ export function FieldError({ message }: { message: string | undefined }) {
 export function FormField({ label, accessory, hint, error, children }: FormFieldProps) {
   return (
     <Card>
-      <View style={layout.row}>
-        <AppText variant="label" color="muted" style={layout.fill}>
+      <AdaptiveRow trailing={accessory}>
+        <AppText variant="label" color="muted">
           {label}
         </AppText>
-        {accessory}
-      </View>
+      </AdaptiveRow>
       {children}
       <FieldError message={error} />
       {hint && !error ? (

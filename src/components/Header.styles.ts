@@ -22,6 +22,6 @@ export const useStyles = defineStyles(colors => ({
     borderRadius: RADII.panel,
     backgroundColor: colors.primaryPanel,
   },
-  figure: { flex: 1, alignItems: 'center', paddingHorizontal: 4 },
+  figure: { flex: 1, alignSelf: 'stretch', alignItems: 'center', paddingHorizontal: 4 },
   figureDivider: { borderLeftWidth: 1, borderLeftColor: colors.primaryControl },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, COMPACT_FONT_SCALE } from './AppText';
+import { AppText, CompactText } from './AppText';
 import { useStyles } from './Header.styles';
 import { layout } from './layout.styles';
 
@@ -31,31 +31,28 @@ export function Header({
     <View
       style={[styles.header, isOverlapped && styles.overlapped, { paddingTop: insets.top + 14 }]}
     >
-      <View style={layout.row}>
-        {backButton}
-        <View style={layout.fill}>
-          {caption !== undefined && (
+      <CompactText>
+        <View style={layout.row}>
+          {backButton}
+          <View style={layout.fill}>
+            {caption !== undefined && (
+              <AppText variant="captionMedium" color="onPrimary">
+                {caption}
+              </AppText>
+            )}
             <AppText
-              variant="captionMedium"
+              role="heading"
+              variant={backButton ? 'heading' : 'title'}
               color="onPrimary"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              numberOfLines={2}
             >
-              {caption}
+              {title}
             </AppText>
-          )}
-          <AppText
-            role="heading"
-            variant={backButton ? 'heading' : 'title'}
-            color="onPrimary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {title}
-          </AppText>
+          </View>
+          {actions ? <View style={styles.actions}>{actions}</View> : null}
         </View>
-        <View style={styles.actions}>{actions}</View>
-      </View>
-      {children}
+        {children}
+      </CompactText>
     </View>
   );
 }
@@ -74,21 +71,10 @@ export function HeaderFigures({
     <HeaderPanel>
       {figures.map(({ label, value }, index) => (
         <View key={label} accessible style={[styles.figure, index > 0 && styles.figureDivider]}>
-          <AppText
-            variant="heading"
-            color="onPrimary"
-            tabular
-            centered
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <AppText variant="heading" color="onPrimary" tabular centered>
             {value}
           </AppText>
-          <AppText
-            variant="footnote"
-            color="onPrimary"
-            centered
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <AppText variant="footnote" color="onPrimary" centered>
             {label}
           </AppText>
         </View>

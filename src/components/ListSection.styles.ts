@@ -23,5 +23,6 @@ export const useStyles = defineStyles(colors => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  // On iOS, Switch defaults to `flex-start`.
+  switch: { alignSelf: 'center' },
 }));

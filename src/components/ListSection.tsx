@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { IconSquare } from './ActivityIcon';
+import { AdaptiveRow } from './AdaptiveRow';
 import { AppText } from './AppText';
 import { ProBadge } from './Badge';
 import { layout } from './layout.styles';
 import { useStyles } from './ListSection.styles';
+import { SectionHeading } from './SectionHeading';
 import { Touchable } from './Touchable';
 
 interface ListSectionProps {
@@ -21,11 +23,7 @@ export function ListSection({ title, footnote, children }: ListSectionProps) {
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      {title !== undefined && (
-        <AppText role="heading" variant="label" color="muted" style={styles.title}>
-          {title}
-        </AppText>
-      )}
+      {title !== undefined && <SectionHeading style={styles.title}>{title}</SectionHeading>}
       <View style={styles.card}>
         <View style={styles.rows}>{children}</View>
       </View>
@@ -44,6 +42,7 @@ interface ListRowProps {
   icon?: LucideIcon;
   leading?: ReactNode;
   value?: string;
+  /** Shown if there is no `value`. */
   trailing?: ReactNode;
   isLocked?: boolean;
   onPress?(): void;
@@ -61,24 +60,20 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const valueText = value !== undefined && <AppText color="muted">{value}</AppText>;
   const content = (
-    <>
-      {icon ? <IconSquare icon={icon} size={34} /> : leading}
-      <View style={layout.fill}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="muted">
-            {subtitle}
-          </AppText>
-        )}
-      </View>
-      {value !== undefined && (
-        <AppText color="muted" style={styles.value}>
-          {value}
+    <AdaptiveRow
+      icon={icon ? <IconSquare icon={icon} size={34} /> : leading}
+      trailing={isLocked ? <ProBadge /> : valueText || trailing}
+      style={layout.fill}
+    >
+      <AppText variant="bodyStrong">{title}</AppText>
+      {subtitle !== undefined && (
+        <AppText variant="caption" color="muted">
+          {subtitle}
         </AppText>
       )}
-      {isLocked ? <ProBadge /> : trailing}
-    </>
+    </AdaptiveRow>
   );
   if (!onPress) {
     return <View style={styles.row}>{content}</View>;
@@ -102,10 +97,13 @@ export function ThemedSwitch({
   value,
   onChange,
 }: Pick<SwitchRowProps, 'title' | 'value' | 'onChange'>) {
+  const styles = useStyles();
   const { colors } = useTheme();
+  // On iOS, Switch ignores `aria-label`.
   return (
     <Switch
-      aria-label={title}
+      accessibilityLabel={title}
+      style={styles.switch}
       value={value}
       onValueChange={onChange}
       thumbColor={colors.onPrimary}

@@ -92,8 +92,7 @@ export function MonthSheet({ selectedDay, now, onSelect, onClose }: MonthSheetPr
           return (
             <Touchable
               key={day.start}
-              aria-label={formatLongDate(day.start)}
-              accessibilityState={{ selected: isSelected }}
+              aria-label={`${formatLongDate(day.start)}${isSelected ? ', selected' : ''}`}
               disabled={day.start > now}
               onPress={() => onSelect(day.start)}
               style={[styles.column, styles.cell, isSelected && styles.selected]}

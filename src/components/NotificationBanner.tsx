@@ -12,7 +12,7 @@ import { IN_APP_NOTIFICATIONS } from '../rules/notifications/settings';
 import { dismissInAppNotifications } from '../services/notifications/inApp';
 import type { PlannedNotification } from '../types/notifications';
 import { IconSquare } from './ActivityIcon';
-import { AppText } from './AppText';
+import { AppText, CompactText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { layout } from './layout.styles';
@@ -89,6 +89,8 @@ export function NotificationBanner() {
   const [notifications = []] = useSetting(IN_APP_NOTIFICATIONS);
   const newest = notifications.at(-1);
   return newest ? (
-    <BannerCard notification={newest} allIds={notifications.map(({ id }) => id)} />
+    <CompactText>
+      <BannerCard notification={newest} allIds={notifications.map(({ id }) => id)} />
+    </CompactText>
   ) : null;
 }

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTheme } from '../hooks/useTheme';
+import { AdaptiveRow } from './AdaptiveRow';
 import { AppText } from './AppText';
 import { layout } from './layout.styles';
 import { styles } from './OptionRow.styles';
@@ -24,10 +25,11 @@ export function OptionRow({ label, isSelected, onPress, role = 'radio', leading 
       onPress={() => onPress()}
       style={[layout.row, styles.row]}
     >
-      {leading}
-      <AppText variant="bodyStrong" color={isSelected ? 'link' : 'text'} style={layout.fill}>
-        {label}
-      </AppText>
+      <AdaptiveRow icon={leading} style={layout.fill}>
+        <AppText variant="bodyStrong" color={isSelected ? 'link' : 'text'}>
+          {label}
+        </AppText>
+      </AdaptiveRow>
       {isSelected && <Check size={20} color={colors.link} />}
     </Touchable>
   );

@@ -7,8 +7,11 @@ export const useStyles = defineStyles(colors => ({
   overlapping: {
     marginTop: -HEADER_OVERLAP,
     marginHorizontal: SPACING.screen,
-    padding: 10,
+    padding: 9,
     zIndex: 1,
+    // In the dark theme, the shadow does not separate the stepper from cards that scroll under it.
+    borderWidth: 1,
+    borderColor: colors.raisedBorder,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.raised,

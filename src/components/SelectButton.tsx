@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTheme } from '../hooks/useTheme';
+import { AdaptiveRow } from './AdaptiveRow';
 import { AppText } from './AppText';
 import { layout } from './layout.styles';
 import { useStyles } from './TextField.styles';
@@ -26,15 +27,11 @@ export function SelectButton({ label, valueText, onPress, leading, isLocked }: S
       onPress={() => onPress()}
       style={[styles.box, layout.row]}
     >
-      {leading}
-      <AppText
-        variant="bodyStrong"
-        color={isLocked ? 'muted' : 'text'}
-        numberOfLines={2}
-        style={layout.fill}
-      >
-        {valueText}
-      </AppText>
+      <AdaptiveRow icon={leading} style={layout.fill}>
+        <AppText variant="bodyStrong" color={isLocked ? 'muted' : 'text'} numberOfLines={2}>
+          {valueText}
+        </AppText>
+      </AdaptiveRow>
       <Icon size={18} color={colors.muted} />
     </Touchable>
   );

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import type { ReactNode, RefObject } from 'react';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/theme';
+import { useToastClearance } from '../hooks/useToastClearance';
+import { CompactText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { layout } from './layout.styles';
@@ -13,12 +16,25 @@ interface StackScreenProps {
   title: string;
   headerActions?: ReactNode;
   headerContent?: ReactNode;
+  /** A PeriodStepper, which overlaps the header. */
+  stepper?: ReactNode;
   /** Stays visible above the keyboard. Holds the main action, such as Save. */
   footer?: ReactNode;
   /** Pass false when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children?: ReactNode;
+}
+
+function Footer({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.gap;
+  const handleLayout = useToastClearance();
+  return (
+    <View onLayout={handleLayout} style={[styles.footer, { paddingBottom }]}>
+      <CompactText>{children}</CompactText>
+    </View>
+  );
 }
 
 /** The frame of every pushed screen: a header with Back, the content and an optional footer. */
@@ -26,15 +42,15 @@ export function StackScreen({
   title,
   headerActions,
   headerContent,
+  stepper,
   footer,
   isScrollable = true,
   scrollRef,
   children,
 }: StackScreenProps) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const bottomPadding = { paddingBottom: insets.bottom + SPACING.gap };
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.screen };
   return (
     // The keyboard covers the home indicator, so the footer's inset is subtracted.
     <KeyboardAvoidingView
@@ -45,6 +61,7 @@ export function StackScreen({
       <Header
         title={title}
         actions={headerActions}
+        isOverlapped={Boolean(stepper)}
         backButton={
           <IconButton
             icon={ChevronLeft}
@@ -56,19 +73,18 @@ export function StackScreen({
       >
         {headerContent}
       </Header>
+      {stepper}
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
           contentContainerStyle={[layout.screenContent, !footer && bottomPadding]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={layout.fill}>{children}</View>
       )}
-      {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
+      {footer ? <Footer>{footer}</Footer> : null}
     </KeyboardAvoidingView>
   );
 }

@@ -3,8 +3,7 @@ import { SPACING } from '../constants/theme';
 
 export const styles = StyleSheet.create({
   banner: {
-    // The gap between the tab bar and the toast.
-    height: 22,
+    minHeight: 22,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -12,6 +12,7 @@ export const useStyles = defineStyles(colors => ({
     backgroundColor: colors.inset,
   },
   text: { fontFamily: FONTS.medium, fontSize: 16, color: colors.text },
-  multiline: { minHeight: 88, paddingTop: 12, paddingBottom: 12 },
+  // Fits between the header and the footer of the smallest iPhone while the keyboard is open.
+  multiline: { minHeight: 88, maxHeight: 140, paddingTop: 12, paddingBottom: 12 },
   invalid: { borderColor: colors.error },
 }));

@@ -1,7 +1,8 @@
-import type { Ref } from 'react';
+import { useContext, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
-import { MAX_FONT_SCALE } from './AppText';
+import { MaxFontScaleContext } from './AppText';
+import { InputFocusContext } from './FormScrollView';
 import { useStyles } from './TextField.styles';
 
 export interface TextFieldProps extends TextInputProps {
@@ -13,12 +14,22 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({ label, isInvalid, style, ...inputProps }: TextFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const setFocusedInput = useContext(InputFocusContext);
   return (
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.muted}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...inputProps}
+      onFocus={event => {
+        setFocusedInput?.(event.currentTarget);
+        inputProps.onFocus?.(event);
+      }}
+      onBlur={event => {
+        setFocusedInput?.(null);
+        inputProps.onBlur?.(event);
+      }}
       style={[
         styles.box,
         styles.text,

@@ -2,6 +2,7 @@ import { RADII, SHADOWS, SPACING, TOUCH_TARGET } from '../constants/theme';
 import { defineStyles } from '../hooks/useTheme';
 
 export const useStyles = defineStyles(colors => ({
+  frame: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',

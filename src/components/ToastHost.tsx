@@ -8,14 +8,14 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../hooks/useTheme';
 import { dismissToast } from '../redux/slices/noticesSlice';
 import { useAppDispatch, useAppSelector } from '../redux/store';
+import { sumValues } from '../rules/collections';
 import { undoChange } from '../services/undo';
-import { AppText } from './AppText';
+import { AppText, CompactText } from './AppText';
 import { useStyles } from './ToastHost.styles';
 import { Touchable } from './Touchable';
 
 const VISIBILITY_MS = 6000;
-/** Clears the tab bar and a form's footer. */
-const BOTTOM_OFFSET = 92;
+const BOTTOM_MARGIN = 10;
 
 function ToastCard() {
   const styles = useStyles();
@@ -69,9 +69,14 @@ const TOAST_CONFIG: ToastConfig = { notice: () => <ToastCard /> };
 
 /** Presents the store's toast notice. */
 export function ToastHost() {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const toast = useAppSelector(state => state.notices.toast);
+  const reservedHeight = useAppSelector(state =>
+    sumValues(Object.values(state.notices.reservedHeights)),
+  );
+  const bottomOffset = Math.max(reservedHeight, insets.bottom) + BOTTOM_MARGIN;
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -84,14 +89,19 @@ export function ToastHost() {
     return () => clearTimeout(timeout);
   }, [dispatch, toast]);
 
+  // Toast reads its offsets only when it is shown, so a frame moves it from screen to screen.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="notice"
-      position="bottom"
-      autoHide={false}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      keyboardOffset={BOTTOM_OFFSET}
-    />
+    <View style={[styles.frame, { bottom: bottomOffset }]}>
+      <CompactText>
+        <Toast
+          config={TOAST_CONFIG}
+          type="notice"
+          position="bottom"
+          autoHide={false}
+          bottomOffset={0}
+          keyboardOffset={-insets.bottom}
+        />
+      </CompactText>
+    </View>
   );
 }

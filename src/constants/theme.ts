@@ -4,6 +4,7 @@ const lightColors = {
   /** Inputs, tracks and secondary buttons on a surface. */
   inset: '#F6F7F9',
   border: '#E5E7EB',
+  raisedBorder: '#FFFFFF',
   text: '#111827',
   muted: '#6B7280',
   primary: '#2563EB',
@@ -31,6 +32,7 @@ const darkColors: ThemeColors = {
   surface: '#1E293B',
   inset: '#162033',
   border: '#334155',
+  raisedBorder: '#334155',
   text: '#F9FAFB',
   muted: '#9CA3AF',
   primaryTint: '#1C3058',

@@ -21,6 +21,9 @@ export type ShowDialog = <const Value>(request: DialogRequest<Value>) => Promise
 
 export const DialogContext = createContext<ShowDialog | null>(null);
 
+/** Each function in the set is called when a dialog is requested. */
+export const DialogListenersContext = createContext<Set<() => void> | null>(null);
+
 export function useDialog(): ShowDialog {
   return useRequiredContext(DialogContext, 'DialogContext');
 }

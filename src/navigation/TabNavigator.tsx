@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { SyncBanner } from '../components/SyncBanner';
 import { useTheme } from '../hooks/useTheme';
+import { useToastClearance } from '../hooks/useToastClearance';
 import { GoalsScreen } from '../screens/Goals/GoalsScreen';
 import { InsightsScreen } from '../screens/Insights/InsightsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
@@ -36,8 +37,9 @@ function renderTabLayout({ children }: { children: ReactNode }) {
 
 function TabBar(props: BottomTabBarProps) {
   const styles = useStyles();
+  const handleLayout = useToastClearance();
   return (
-    <View style={styles.barCard}>
+    <View onLayout={handleLayout} style={styles.barCard}>
       <SyncBanner />
       <BottomTabBar {...props} />
     </View>

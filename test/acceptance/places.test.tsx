@@ -152,7 +152,7 @@ test('a place whose activity is archived is paused', async () => {
   await runAndFlush(() => saveActivity(app.services, { archived: true }, workId));
   await openPlaces();
 
-  expect(getButton(/^Office, Work, Paused, Its activity is archived/)).toBeOnTheScreen();
+  expect(getButton(/^Office, Work, Paused, Its activity was archived/)).toBeOnTheScreen();
 });
 
 test('a 21st place is refused before the editor opens', async () => {

@@ -257,7 +257,7 @@ describe('check 11: after the subscription has expired', () => {
   test('an existing subcategory can be timed', async () => {
     await pressTile('Calls');
 
-    expect(getTile('Calls')).toBeSelected();
+    expect(getTile('Calls')).toContainElement(screen.getByLabelText('Running'));
   });
 
   test('a locked goal can be swapped for an active one', async () => {

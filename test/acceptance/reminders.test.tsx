@@ -59,7 +59,7 @@ test('the editor saves a title, a time, weekdays and an activity', async () => {
 test('a reminder without a title is refused beside the field', async () => {
   await openReminders();
 
-  await pressButton('New reminder');
+  await pressButton('Add a reminder');
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a title.');

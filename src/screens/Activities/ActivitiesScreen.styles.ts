@@ -1,13 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { SPACING, TOUCH_TARGET } from '../../constants/theme';
+import { TOUCH_TARGET } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.screen, paddingTop: 6, paddingBottom: 48 },
-  heading: { marginTop: 12, marginBottom: 8, marginHorizontal: 4 },
+  heading: { marginVertical: 8, marginHorizontal: 4 },
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 0,
     paddingVertical: 6,
     paddingLeft: 12,
     paddingRight: 6,
@@ -15,6 +11,8 @@ export const styles = StyleSheet.create({
     borderRadius: 16,
   },
   indented: { marginLeft: 24 },
-  name: { flex: 1, minHeight: TOUCH_TARGET },
+  row: { gap: 0 },
+  buttons: { flexDirection: 'row' },
+  name: { minHeight: TOUCH_TARGET },
   restore: { marginHorizontal: 8 },
 });

@@ -1,36 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { ActivityIcon, IconSquare } from '../../components/ActivityIcon';
+import { ACTIVITY_SEARCH_THRESHOLD } from '../../components/ActivitySheet';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { CardList } from '../../components/CardList';
 import { IconButton } from '../../components/IconButton';
-import { layout } from '../../components/layout.styles';
 import { QueryError } from '../../components/QueryError';
+import { SectionHeading } from '../../components/SectionHeading';
 import { StackScreen } from '../../components/StackScreen';
-import { Touchable } from '../../components/Touchable';
+import { SearchField } from '../../components/TextField';
 import { useAction } from '../../hooks/useAction';
 import { useQuery } from '../../hooks/useQuery';
-import {
-  listSiblings,
-  listUnarchivedActivities,
-  type Catalog,
-  type CatalogActivity,
-} from '../../rules/catalog';
-import {
-  loadCatalog,
-  moveActivity,
-  moveGroup,
-  type MoveDirection,
-} from '../../services/activities/catalog';
+import { listSiblings, type Catalog, type CatalogActivity } from '../../rules/catalog';
+import { filterActivities } from '../../rules/trackRows';
+import { loadCatalog, moveActivity, moveGroup } from '../../services/activities/catalog';
 import { unarchiveActivity } from '../../services/activities/lifecycle';
 import type { Group } from '../../types/records';
 import { styles } from './ActivitiesScreen.styles';
+import { EditableCard, MoveButtons } from './EditableCard';
 import { useGroupSheet } from './GroupSheet';
 
 type Row =
@@ -42,75 +32,25 @@ function buildSection(id: string, title: string, rows: Row[]): Row[] {
   return rows.length === 0 ? [] : [{ type: 'heading', id: `heading-${id}`, title }, ...rows];
 }
 
-function buildRows(catalog: Catalog): Row[] {
+function buildRows(catalog: Catalog, searchText: string): Row[] {
+  const matches = filterActivities(catalog.activities, searchText);
   const toRow = (activity: CatalogActivity): Row => ({ type: 'activity', ...activity });
   const listMembers = (groupId: string | null) =>
-    listUnarchivedActivities(catalog)
-      .filter(activity => activity.groupId === groupId)
-      .map(toRow);
+    matches.filter(activity => !activity.archived && activity.groupId === groupId).map(toRow);
   return [
     ...buildSection('ungrouped', 'Activities', listMembers(null)),
     ...catalog.groups.flatMap(group => buildSection(group.id, group.name, listMembers(group.id))),
     ...buildSection(
       'groups',
       'Groups',
-      catalog.groups.map(group => ({ type: 'group', ...group })),
+      searchText === '' ? catalog.groups.map(group => ({ type: 'group', ...group })) : [],
     ),
     ...buildSection(
       'archived',
       'Archived',
-      catalog.activities.filter(activity => activity.archived).map(toRow),
+      matches.filter(activity => activity.archived).map(toRow),
     ),
   ];
-}
-
-interface MoveButtonsProps {
-  item: { id: string; name: string };
-  siblings: { id: string }[];
-  onMove(direction: MoveDirection): void;
-}
-
-function MoveButtons({ item, siblings, onMove }: MoveButtonsProps) {
-  return (
-    <>
-      <IconButton
-        icon={ChevronUp}
-        label={`Move ${item.name} up`}
-        variant="plain"
-        disabled={siblings[0]?.id === item.id}
-        onPress={() => onMove(-1)}
-      />
-      <IconButton
-        icon={ChevronDown}
-        label={`Move ${item.name} down`}
-        variant="plain"
-        disabled={siblings.at(-1)?.id === item.id}
-        onPress={() => onMove(1)}
-      />
-    </>
-  );
-}
-
-interface EditableCardProps {
-  name: string;
-  icon: ReactNode;
-  isIndented?: boolean;
-  onEdit(): void;
-  children: ReactNode;
-}
-
-function EditableCard({ name, icon, isIndented, onEdit, children }: EditableCardProps) {
-  return (
-    <Card style={[styles.card, isIndented && styles.indented]}>
-      <Touchable aria-label={`Edit ${name}`} onPress={onEdit} style={[layout.row, styles.name]}>
-        {icon}
-        <AppText variant="bodyStrong" style={layout.fill}>
-          {name}
-        </AppText>
-      </Touchable>
-      {children}
-    </Card>
-  );
 }
 
 /** Reorders activities and groups, and restores archived activities. */
@@ -119,15 +59,14 @@ export function ActivitiesScreen() {
   const runAction = useAction();
   const { data, error } = useQuery(loadCatalog);
   const { groupSheet, openGroup, openNewGroup } = useGroupSheet(data?.groups ?? []);
+  const [searchText, setSearchText] = useState('');
+  const isSearching = searchText !== '';
+  const isSearchable = isSearching || (data?.activities.length ?? 0) > ACTIVITY_SEARCH_THRESHOLD;
 
   function renderRow(row: Row, catalog: Catalog) {
     switch (row.type) {
       case 'heading':
-        return (
-          <AppText role="heading" variant="label" color="muted" style={styles.heading}>
-            {row.title}
-          </AppText>
-        );
+        return <SectionHeading style={styles.heading}>{row.title}</SectionHeading>;
       case 'group':
         return (
           <EditableCard
@@ -161,13 +100,15 @@ export function ActivitiesScreen() {
                 }
               />
             ) : (
-              <MoveButtons
-                item={row}
-                siblings={listSiblings(catalog, row)}
-                onMove={direction =>
-                  runAction(services => moveActivity(services, row.id, direction))
-                }
-              />
+              !isSearching && (
+                <MoveButtons
+                  item={row}
+                  siblings={listSiblings(catalog, row)}
+                  onMove={direction =>
+                    runAction(services => moveActivity(services, row.id, direction))
+                  }
+                />
+              )
             )}
           </EditableCard>
         );
@@ -177,20 +118,28 @@ export function ActivitiesScreen() {
   return (
     <StackScreen
       title="Edit activities"
-      isScrollable={false}
+      isScrollable={error !== undefined}
+      headerContent={
+        isSearchable && (
+          <SearchField label="Find an activity" value={searchText} onChangeText={setSearchText} />
+        )
+      }
       headerActions={
         <IconButton icon={FolderPlus} label="New group" variant="header" onPress={openNewGroup} />
       }
     >
       <QueryError error={error} />
-      {data && (
-        <FlashList
-          data={buildRows(data)}
+      {data && !error && (
+        <CardList
+          data={buildRows(data, searchText)}
           renderItem={({ item }) => renderRow(item, data)}
           keyExtractor={row => row.id}
           getItemType={row => row.type}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.content}
+          ListEmptyComponent={
+            <AppText color="muted">
+              {isSearching ? 'No activity has that name.' : 'Create an activity on the Track tab.'}
+            </AppText>
+          }
         />
       )}
       {groupSheet}

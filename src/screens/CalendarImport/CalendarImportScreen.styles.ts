@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-  stepperCard: { padding: 10 },
   eventCard: { paddingVertical: 14, gap: 8 },
   activity: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

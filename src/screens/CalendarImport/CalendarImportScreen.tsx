@@ -1,7 +1,6 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { PeriodStepper } from '../../components/PeriodStepper';
 import { QueryError } from '../../components/QueryError';
@@ -14,7 +13,6 @@ import { getPeriodBounds } from '../../rules/calendar';
 import { describeDay } from '../../rules/format';
 import { loadCalendarDay, requestCalendarPermission } from '../../services/calendarImport';
 import { MonthSheet } from '../../components/MonthSheet';
-import { styles } from './CalendarImportScreen.styles';
 import { EventList } from './EventList';
 
 const TITLE = 'Calendar import';
@@ -63,23 +61,25 @@ export function CalendarImportScreen() {
   }
 
   const stepper = (
-    <Card style={styles.stepperCard}>
-      <PeriodStepper
-        {...describeDay(bounds.start, now)}
-        isInline
-        unitName="day"
-        canStepForward={bounds.end <= now}
-        onStep={offset => selectDay(getPeriodBounds('day', selectedDay, { offset }).start)}
-        titleAction={{ label: 'choose a day', onPress: () => setIsMonthOpen(true) }}
-      />
-    </Card>
+    <PeriodStepper
+      {...describeDay(bounds.start, now)}
+
+      unitName="day"
+      canStepForward={bounds.end <= now}
+      onStep={offset => selectDay(getPeriodBounds('day', selectedDay, { offset }).start)}
+      titleAction={{ label: 'choose a day', onPress: () => setIsMonthOpen(true) }}
+    />
   );
 
   return (
-    <StackScreen title={TITLE} headerContent={day || error ? stepper : null}>
+    <StackScreen title={TITLE} stepper={day || error ? stepper : null}>
       <QueryError error={error} />
       {!error &&
-        (day ? <EventList day={day} /> : <ActivityIndicator aria-label="Loading events" />)}
+        (day ? (
+          <EventList day={day} />
+        ) : (
+          <ActivityIndicator accessible accessibilityLabel="Loading events" />
+        ))}
       {isMonthOpen && (
         <MonthSheet
           selectedDay={bounds.start}

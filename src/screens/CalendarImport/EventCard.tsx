@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -65,12 +66,7 @@ export function EventCard({ item, activity, dayStart, unloggableReason, onPress 
       onPress={onPress}
       style={styles.eventCard}
     >
-      <View style={layout.row}>
-        <View style={layout.fill}>{summary}</View>
-        <View>
-          <Badge {...badge} />
-        </View>
-      </View>
+      <AdaptiveRow trailing={<Badge {...badge} />}>{summary}</AdaptiveRow>
       {activity && (
         <View style={styles.activity}>
           <ColorDot color={activity.color} size={9} />

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { ListRow } from '../../components/ListSection';
 import { Sheet } from '../../components/Sheet';
+import { formatNumber } from '../../rules/locale';
 
 interface CountRowProps<Item> {
   title: string;
@@ -19,12 +20,12 @@ export function CountRow<Item>({ items, renderItem, ...rowProps }: CountRowProps
     <>
       <ListRow
         {...rowProps}
-        value={items.length.toLocaleString()}
+        value={formatNumber(items.length)}
         onPress={items.length > 0 ? () => setIsOpen(true) : undefined}
       />
       {isOpen && (
         <Sheet title={rowProps.title} isScrollable={false} onClose={() => setIsOpen(false)}>
-          <FlashList data={items} renderItem={({ item }) => renderItem(item)} />
+          <FlashList focusable data={items} renderItem={({ item }) => renderItem(item)} />
         </Sheet>
       )}
     </>

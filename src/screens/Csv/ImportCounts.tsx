@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ListRow, ListSection } from '../../components/ListSection';
 import { formatExcerpt } from '../../rules/csv/cells';
 import { formatDateRange } from '../../rules/format';
+import { formatNumber } from '../../rules/locale';
 import type { ImportSummary } from '../../services/csv/importCsv';
 import type { SkippedRow } from '../../types/csv';
 import { CountRow } from './CountRow';
@@ -45,7 +46,7 @@ export function ImportCounts({
         icon={CopyCheck}
         title="Duplicates"
         subtitle={duplicateCount > 0 ? 'Already in your history, so left out' : undefined}
-        value={duplicateCount.toLocaleString()}
+        value={formatNumber(duplicateCount)}
       />
       <CountRow
         icon={TriangleAlert}

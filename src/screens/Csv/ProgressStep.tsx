@@ -1,11 +1,7 @@
 import FileDown from 'lucide-react-native/icons/file-down';
-import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ProgressBar } from '../../components/ProgressBar';
+import { ProgressCard } from '../../components/ProgressCard';
 import { ImportFrame } from './ImportFrame';
-import { styles } from './ProgressStep.styles';
 import type { ImportProgress } from './useCsvImport';
 
 const PHASE_TEXTS = {
@@ -15,19 +11,12 @@ const PHASE_TEXTS = {
 
 /** Cancel is not in the footer, where a double tap on Import would press it. */
 export function ProgressStep({ phase, percent, onCancel }: ImportProgress & { onCancel(): void }) {
-  const { title, hint } = PHASE_TEXTS[phase];
   const isCommitting = percent === 100;
   return (
     <ImportFrame>
-      <EmptyState icon={FileDown} title={title} hint={hint}>
-        <View style={styles.progress}>
-          <ProgressBar label={title} fraction={percent / 100} />
-          <AppText aria-hidden variant="captionStrong" color="muted" tabular centered>
-            {percent}%
-          </AppText>
-          <Button label="Cancel" variant="secondary" disabled={isCommitting} onPress={onCancel} />
-        </View>
-      </EmptyState>
+      <ProgressCard icon={FileDown} {...PHASE_TEXTS[phase]} fraction={percent / 100}>
+        <Button label="Cancel" variant="secondary" disabled={isCommitting} onPress={onCancel} />
+      </ProgressCard>
     </ImportFrame>
   );
 }

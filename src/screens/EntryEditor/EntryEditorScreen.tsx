@@ -12,7 +12,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { TextField } from '../../components/TextField';
 import { useEarningsCurrency } from '../../hooks/useEarningsCurrency';
 import { useQuery } from '../../hooks/useQuery';
-import { DELETED_ACTIVITY } from '../../rules/catalog';
+import { DELETED_ACTIVITY, getActivity } from '../../rules/catalog';
 import { suggestNextDayEnd } from '../../rules/entryDraft';
 import { formatRate } from '../../rules/money';
 import { loadEntryEditor, previewRate, type EntryEditorState } from '../../services/entries';
@@ -40,8 +40,10 @@ function EntryForm({ title, state }: { title: string; state: EntryEditorState })
   const { draft, errors, timing } = form;
   const nextDayEnd = suggestNextDayEnd(draft);
   const { data: rateCents = null } = useQuery(previewRate, entry, draft.activityId);
+  // An activity that another phone deleted resolves to "Deleted activity".
+  const storedActivityId = entry && getActivity(catalog, entry.activityId).id;
   const activities = [...catalog.activities, DELETED_ACTIVITY].filter(
-    activity => !activity.archived || activity.id === entry?.activityId,
+    activity => !activity.archived || activity.id === storedActivityId,
   );
 
   async function submitForm() {
@@ -62,7 +64,7 @@ function EntryForm({ title, state }: { title: string; state: EntryEditorState })
         <ActivitySelect
           label="Activity"
           activities={activities}
-          value={draft.activityId}
+          value={draft.activityId && getActivity(catalog, draft.activityId).id}
           onChange={activityId => form.updateDraft({ activityId: activityId ?? '' })}
         />
       </FormField>
@@ -96,7 +98,6 @@ function EntryForm({ title, state }: { title: string; state: EntryEditorState })
           onChangeText={note => form.updateDraft({ note })}
           isInvalid={errors.note !== undefined}
           multiline
-          scrollEnabled={false}
         />
       </FormField>
       <ListSection>

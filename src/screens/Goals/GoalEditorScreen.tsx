@@ -1,6 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListSection, SwitchRow } from '../../components/ListSection';
 import { QueryError } from '../../components/QueryError';
@@ -11,7 +12,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { Catalog } from '../../rules/catalog';
 import { getChangedFields } from '../../rules/collections';
-import { createGoalDraft, goalDraftSchema } from '../../rules/goals/draft';
+import { createGoalDraft, goalDraftSchema, type GoalDraft } from '../../rules/goals/draft';
 import { deleteGoal, loadGoalForEditing, saveGoal } from '../../services/goals/editing';
 import type { Goal } from '../../types/goals';
 import type { ScreenProps } from '../../types/navigation';
@@ -26,6 +27,7 @@ interface GoalFormProps {
 function GoalForm({ title, catalog, goal }: GoalFormProps) {
   const runAction = useAction();
   const promptForPermission = useNotificationPrompt();
+  const scrollRef = useRef<ScrollView>(null);
   const [original] = useState(() => createGoalDraft(goal));
   const { control, handleSubmit, formState } = useForm({
     defaultValues: original,
@@ -34,10 +36,10 @@ function GoalForm({ title, catalog, goal }: GoalFormProps) {
   const { field: activeField } = useController({ control, name: 'active' });
   const closeScreen = useUnsavedChangesGuard(formState.isDirty);
 
-  const submitForm = handleSubmit(async draft => {
+  async function saveDraft(draft: GoalDraft) {
     const outcome = await runAction(
       services => saveGoal(services, getChangedFields(original, draft), goal?.id),
-      goal ? 'Saved goal' : undefined,
+      goal ? 'Goal saved' : undefined,
     );
     if (outcome) {
       closeScreen();
@@ -45,10 +47,17 @@ function GoalForm({ title, catalog, goal }: GoalFormProps) {
         promptForPermission();
       }
     }
+  }
+
+  const submitForm = handleSubmit(saveDraft, errors => {
+    // An invalid text field takes the focus, which the activity picker cannot.
+    if (errors.targetId && !errors.duration) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
   });
 
   async function deleteAndClose(goalId: string) {
-    if (await runAction(services => deleteGoal(services, goalId), 'Deleted goal')) {
+    if (await runAction(services => deleteGoal(services, goalId), 'Goal deleted')) {
       closeScreen();
     }
   }
@@ -56,6 +65,7 @@ function GoalForm({ title, catalog, goal }: GoalFormProps) {
   return (
     <StackScreen
       title={title}
+      scrollRef={scrollRef}
       footer={<Button label="Save" isBusy={formState.isSubmitting} onPress={submitForm} />}
     >
       <SubjectField control={control} catalog={catalog} />

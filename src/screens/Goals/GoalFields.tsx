@@ -1,11 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { View } from 'react-native';
 import { ActivitySelect } from '../../components/ActivitySelect';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { FieldError, FormField } from '../../components/FormField';
-import { layout } from '../../components/layout.styles';
+import { RadioChips } from '../../components/RadioChips';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import type { Catalog } from '../../rules/catalog';
@@ -34,7 +30,6 @@ interface GoalFieldProps {
 }
 
 export function SubjectField({ control, catalog }: GoalFieldProps & { catalog: Catalog }) {
-  const navigation = useNavigation();
   const { field: typeField } = useController({ control, name: 'targetType' });
   const { field, fieldState } = useController({ control, name: 'targetId' });
   const activities = catalog.activities.filter(
@@ -59,33 +54,21 @@ export function SubjectField({ control, catalog }: GoalFieldProps & { catalog: C
         />
       )}
       {typeField.value === 'group' && (
-        <View role="radiogroup" aria-label="Group" style={layout.wrap}>
-          {catalog.groups.map(({ id, name }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={name}
-              isSelected={id === field.value}
-              onPress={() => field.onChange(id)}
-            />
-          ))}
-        </View>
+        <RadioChips
+          label="Group"
+          options={catalog.groups.map(({ id, name }) => ({ label: name, value: id }))}
+          value={field.value}
+          onChange={field.onChange}
+        />
       )}
-      {typeField.value === 'activity' &&
-        (activities.length > 0 ? (
-          <ActivitySelect
-            label="Activity"
-            activities={activities}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        ) : (
-          <Button
-            label="Create an activity"
-            variant="secondary"
-            onPress={() => navigation.navigate('ActivityEditor', {})}
-          />
-        ))}
+      {typeField.value === 'activity' && (
+        <ActivitySelect
+          label="Activity"
+          activities={activities}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      )}
     </FormField>
   );
 }
@@ -126,6 +109,8 @@ export function TargetField({ control }: GoalFieldProps) {
   const { field, fieldState } = useController({ control, name: 'duration' });
   const [period, direction] = useWatch({ control, name: ['period', 'direction'] });
   const label = direction === 'atLeast' ? 'Target' : 'Limit';
+  const suggestions = SUGGESTED_DURATIONS[period];
+  const targetMinutes = parseTargetMinutes(field.value);
   return (
     <FormField label={label}>
       <TextField
@@ -141,17 +126,12 @@ export function TargetField({ control }: GoalFieldProps) {
         selectTextOnFocus
       />
       <FieldError message={fieldState.error?.message} />
-      <View role="radiogroup" aria-label="Suggested times" style={layout.wrap}>
-        {SUGGESTED_DURATIONS[period].map(duration => (
-          <Chip
-            key={duration}
-            role="radio"
-            label={duration}
-            isSelected={parseTargetMinutes(duration) === parseTargetMinutes(field.value)}
-            onPress={() => field.onChange(duration)}
-          />
-        ))}
-      </View>
+      <RadioChips
+        label="Suggested times"
+        options={suggestions.map(value => ({ label: value, value }))}
+        value={suggestions.find(value => parseTargetMinutes(value) === targetMinutes)}
+        onChange={field.onChange}
+      />
     </FormField>
   );
 }

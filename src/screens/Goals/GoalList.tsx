@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
+import { SectionHeading } from '../../components/SectionHeading';
 import { useQuery } from '../../hooks/useQuery';
 import type { GoalProgress } from '../../rules/goals/progress';
 import { listActiveGoals } from '../../rules/goals/selection';
@@ -34,9 +34,7 @@ export function GoalList({
         <View style={styles.item}>
           {item === activeGoals[0] && <NotificationPermissionNotice subject="nudges" />}
           {item === inactiveGoals[0] && (
-            <AppText role="heading" variant="label" color="muted" style={styles.sectionTitle}>
-              Inactive
-            </AppText>
+            <SectionHeading style={styles.sectionTitle}>Inactive</SectionHeading>
           )}
           {item.state === 'active' ? (
             <GoalCard progress={item} history={histories?.get(item.goal.id)} />

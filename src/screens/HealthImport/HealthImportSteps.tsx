@@ -1,11 +1,11 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useForm } from 'react-hook-form';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
+import { ProgressCard } from '../../components/ProgressCard';
 import { useHealthImport } from '../../hooks/useHealthImport';
 import { useNow } from '../../hooks/useNow';
 import { getRecentDays, healthRequestSchema } from '../../rules/health/request';
@@ -16,7 +16,10 @@ import { PreviewStep } from './PreviewStep';
 import { RequestFields } from './RequestFields';
 
 const DEFAULT_DAY_COUNT = 30;
-const PROGRESS_LABELS = { reading: 'Reading Health', importing: 'Importing' };
+const PROGRESS_TEXTS = {
+  reading: { title: 'Reading Health', hint: 'You’ll see a preview before anything is added.' },
+  importing: { title: 'Importing', hint: 'Keep Daystripe open.' },
+};
 
 export function HealthImportSteps({ setup }: { setup: HealthSetup }) {
   const navigation = useNavigation();
@@ -39,10 +42,7 @@ export function HealthImportSteps({ setup }: { setup: HealthSetup }) {
     case 'importing':
       return (
         <HealthScreenLayout>
-          <Card>
-            <AppText variant="subheading">{`${PROGRESS_LABELS[step.name]}…`}</AppText>
-            <ProgressBar label={PROGRESS_LABELS[step.name]} fraction={step.fraction} />
-          </Card>
+          <ProgressCard icon={HeartPulse} {...PROGRESS_TEXTS[step.name]} fraction={step.fraction} />
         </HealthScreenLayout>
       );
     case 'preview':
@@ -58,10 +58,15 @@ export function HealthImportSteps({ setup }: { setup: HealthSetup }) {
       const { counts, changeId } = step;
       const footer = (
         <>
-          <Button label="Done" onPress={navigation.goBack} />
           {changeId !== null && (
-            <Button label="Undo import" variant="link" onPress={() => undoImport(changeId)} />
+            <Button
+              label="Undo import"
+              variant="destructive"
+              icon={Undo2}
+              onPress={() => undoImport(changeId)}
+            />
           )}
+          <Button label="Done" onPress={navigation.goBack} />
         </>
       );
       return (

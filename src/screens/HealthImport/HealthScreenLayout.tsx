@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { HeaderPanel } from '../../components/Header';
 import { layout } from '../../components/layout.styles';
 import { StackScreen } from '../../components/StackScreen';
@@ -21,7 +21,7 @@ export function HealthScreenLayout({ footer, children }: HealthScreenLayoutProps
         <AppText
           variant="captionMedium"
           color="onPrimary"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+
           style={layout.fill}
         >
           Entries from Health stay on this iPhone. They aren’t synced to iCloud.

@@ -2,14 +2,14 @@ import { useController, type Control } from 'react-hook-form';
 import { ActivitySelect } from '../../components/ActivitySelect';
 import { DateRangeFields } from '../../components/DateRangeFields';
 import { FormField } from '../../components/FormField';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { RangePresets } from '../../components/RangePresets';
 import { listUnarchivedActivities, type Catalog } from '../../rules/catalog';
 import { getRecentDays, type HealthRequest } from '../../rules/health/request';
 
 const RANGE_PRESETS = [
-  { label: '7 days', value: 7 },
-  { label: '30 days', value: 30 },
-  { label: '1 year', value: 365 },
+  { label: '7 days', dayCount: 7 },
+  { label: '30 days', dayCount: 30 },
+  { label: '1 year', dayCount: 365 },
 ];
 
 interface RequestFieldsProps {
@@ -28,10 +28,10 @@ export function RequestFields({ control, catalog, now }: RequestFieldsProps) {
     rules: { deps: 'sleepActivityId' },
   });
   const range = useController({ control, name: 'range' });
-  const selectedPreset = RANGE_PRESETS.find(preset => {
-    const { start, end } = getRecentDays(preset.value, now);
-    return start === range.field.value.start && end === range.field.value.end;
-  });
+  const presets = RANGE_PRESETS.map(({ label, dayCount }) => ({
+    label,
+    value: getRecentDays(dayCount, now),
+  }));
   const activityFields = [
     { label: 'Log sleep as', ...sleep },
     { label: 'Log workouts as', ...workouts },
@@ -55,12 +55,7 @@ export function RequestFields({ control, catalog, now }: RequestFieldsProps) {
         error={range.fieldState.error?.message}
         hint="A night belongs to the day you woke up."
       >
-        <SegmentedControl
-          label="Recent dates"
-          options={RANGE_PRESETS}
-          value={selectedPreset?.value}
-          onChange={dayCount => range.field.onChange(getRecentDays(dayCount, now))}
-        />
+        <RangePresets presets={presets} value={range.field.value} onChange={range.field.onChange} />
         <DateRangeFields value={range.field.value} onChange={range.field.onChange} />
       </FormField>
     </>

@@ -128,7 +128,7 @@ export function InsightsScreen({ navigation }: TabProps<'Insights'>) {
           {report && <FilterChips report={report} onChange={setFilterIds} />}
         </View>
         <QueryError error={error} />
-        {!data && !error && <ActivityIndicator aria-label="Loading charts" />}
+        {!data && !error && <ActivityIndicator accessible accessibilityLabel="Loading charts" />}
         {report?.total.totalMs === 0 && (
           <EmptyState
             icon={ChartPie}

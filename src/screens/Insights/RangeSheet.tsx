@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { DateRangeFields } from '../../components/DateRangeFields';
+import { FieldError } from '../../components/FormField';
 import { layout } from '../../components/layout.styles';
+import { SectionHeading } from '../../components/SectionHeading';
 import { Sheet } from '../../components/Sheet';
 import {
   createCustomPeriod,
@@ -38,15 +39,9 @@ export function RangeSheet({ initialRange, now, onSelect, onClose }: RangeSheetP
           />
         ))}
       </View>
-      <AppText role="heading" variant="label" color="muted">
-        Custom range
-      </AppText>
+      <SectionHeading>Custom range</SectionHeading>
       <DateRangeFields value={range} onChange={setRange} />
-      {error !== null && (
-        <AppText role="alert" variant="captionMedium" color="error">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error ?? undefined} />
       <Button
         label="Show this range"
         disabled={error !== null}

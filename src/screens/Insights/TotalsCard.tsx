@@ -2,12 +2,13 @@ import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, type AppTextProps } from '../../components/AppText';
 import { layout } from '../../components/layout.styles';
+import { RadioChips } from '../../components/RadioChips';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDuration } from '../../rules/format';
 import { formatBarName, formatChange, formatCompactDuration } from '../../rules/insights/labels';
 import type { Figures, InsightsReport, Series } from '../../rules/insights/report';
 import { describeFigures, describeTableBasis } from '../../rules/insights/summaries';
 import { ChartCard } from './ChartCard';
-import { RadioChips } from './RadioChips';
 import { SeriesName } from './SeriesRow';
 import { useColumnStyle, useStyles } from './TotalsCard.styles';
 import { useExpansion } from './useExpansion';
@@ -25,7 +26,18 @@ interface TableRowProps {
 function TableRow({ summary, name, values, variant = 'caption' }: TableRowProps) {
   const styles = useStyles();
   const columnStyle = useColumnStyle();
+  const isLargeText = useIsLargeText();
   const isHeader = summary === undefined;
+  // Large text leaves no room for columns, so a row shows its summary instead.
+  if (isLargeText) {
+    return isHeader ? null : (
+      <View style={styles.row}>
+        <AppText variant={variant} style={layout.fill}>
+          {summary}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <View
       accessible={!isHeader}

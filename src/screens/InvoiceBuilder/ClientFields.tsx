@@ -86,7 +86,6 @@ export function ClientFields({ form, clients }: ClientFieldsProps) {
         label="Client’s address"
         placeholder="Optional"
         multiline
-        scrollEnabled={false}
       />
       {isSheetOpen && (
         <SavedClientsSheet form={form} clients={clients} onClose={() => setIsSheetOpen(false)} />

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -29,22 +30,22 @@ export function InvoiceCard({ invoice, onPress }: { invoice: InvoiceListItem; on
       onPress={onPress}
       style={styles.card}
     >
-      <View style={layout.row}>
-        <AppText variant="cardTitle" numberOfLines={2} style={layout.fill}>
+      <AdaptiveRow
+        trailing={
+          <AppText variant="cardTitle" color={invoice.status === 'void' ? 'muted' : 'text'} tabular>
+            {totalText}
+          </AppText>
+        }
+      >
+        <AppText variant="cardTitle" numberOfLines={2}>
           {invoice.clientName}
         </AppText>
-        <AppText variant="cardTitle" color={invoice.status === 'void' ? 'muted' : 'text'} tabular>
-          {totalText}
-        </AppText>
-      </View>
-      <View style={layout.row}>
-        <AppText variant="caption" color="muted" style={layout.fill}>
+      </AdaptiveRow>
+      <AdaptiveRow trailing={<Badge {...badge} />}>
+        <AppText variant="caption" color="muted">
           {invoice.number} · {dateText}
         </AppText>
-        <View>
-          <Badge {...badge} />
-        </View>
-      </View>
+      </AdaptiveRow>
       {warnings.length > 0 && (
         <View style={[layout.wrap, styles.badges]}>
           {warnings.map(warning => (

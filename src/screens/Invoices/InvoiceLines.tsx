@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { AppText, type AppTextProps } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
-import { layout } from '../../components/layout.styles';
 import { Sheet } from '../../components/Sheet';
 import { formatHoursAndMinutes } from '../../rules/format';
 import { formatDateKey } from '../../rules/invoices/dates';
@@ -21,14 +21,16 @@ function LineRow({ line, currency }: { line: InvoiceLine; currency: string }) {
   const priceText = `${formatHoursAndMinutes(line.durationMs)} at ${formatRate(line.rateCents, currency)}/h`;
   return (
     <View accessible>
-      <View style={[layout.row, styles.line]}>
-        <AppText variant="bodyStrong" style={layout.fill}>
-          {line.activityName}
-        </AppText>
-        <AppText variant="bodyStrong" tabular>
-          {formatMoney(line.amountCents, currency)}
-        </AppText>
-      </View>
+      <AdaptiveRow
+        trailing={
+          <AppText variant="bodyStrong" tabular>
+            {formatMoney(line.amountCents, currency)}
+          </AppText>
+        }
+        style={styles.line}
+      >
+        <AppText variant="bodyStrong">{line.activityName}</AppText>
+      </AdaptiveRow>
       {line.note !== '' && (
         <AppText variant="caption" numberOfLines={2}>
           {line.note}
@@ -48,14 +50,16 @@ interface TotalRowProps extends Pick<AppTextProps, 'variant' | 'color'> {
 
 function TotalRow({ label, value, ...textProps }: TotalRowProps) {
   return (
-    <View accessible style={layout.row}>
-      <AppText {...textProps} style={layout.fill}>
-        {label}
-      </AppText>
-      <AppText {...textProps} tabular>
-        {value}
-      </AppText>
-    </View>
+    <AdaptiveRow
+      accessible
+      trailing={
+        <AppText {...textProps} tabular>
+          {value}
+        </AppText>
+      }
+    >
+      <AppText {...textProps}>{label}</AppText>
+    </AdaptiveRow>
   );
 }
 
@@ -100,6 +104,7 @@ export function InvoiceLines({ label, invoice }: InvoiceLinesProps) {
       {isSheetOpen && (
         <Sheet title="Lines" isScrollable={false} onClose={() => setIsSheetOpen(false)}>
           <FlashList
+            focusable
             data={lines}
             renderItem={({ item }) => (
               <View style={styles.sheetLine}>

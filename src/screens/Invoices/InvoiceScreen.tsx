@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -59,7 +59,12 @@ function SummaryCard({ invoice }: InvoiceProps) {
   return (
     <Card>
       <View style={layout.wrap}>
-        <AppText variant="title" tabular>
+        <AppText
+          variant="title"
+          tabular
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={layout.shrink}
+        >
           {formatMoney(invoice.totalCents, invoice.currency)}
         </AppText>
         <View>

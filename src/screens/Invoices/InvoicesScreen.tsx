@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -25,7 +25,6 @@ import { styles } from './InvoicesScreen.styles';
 import { STATUS_BADGES } from './statusBadges';
 
 const STATUS_FILTERS = [null, 'unpaid', 'overdue', 'paid', 'void'] as const;
-const PANEL_TEXT_PROPS = { color: 'onPrimary', maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
 
 function TotalsPanel({ invoices }: { invoices: InvoiceListItem[] }) {
   const { data: unbilled } = useQuery(loadUnbilledTotal);
@@ -35,13 +34,13 @@ function TotalsPanel({ invoices }: { invoices: InvoiceListItem[] }) {
   return (
     <HeaderPanel>
       <View accessible style={layout.fill}>
-        <AppText variant="captionMedium" {...PANEL_TEXT_PROPS}>
+        <AppText variant="captionMedium" color="onPrimary">
           Unbilled{unbilled && ` · ${formatDuration(unbilled.durationMs)}`}
         </AppText>
-        <AppText variant="title" tabular {...PANEL_TEXT_PROPS}>
+        <AppText variant="title" tabular color="onPrimary">
           {unbilled ? formatMoney(unbilled.amountCents, unbilled.currency) : '–'}
         </AppText>
-        <AppText variant="caption" {...PANEL_TEXT_PROPS}>
+        <AppText variant="caption" color="onPrimary">
           {outstandingText || 'Nothing'} awaiting payment
         </AppText>
       </View>
@@ -60,7 +59,7 @@ function StatusFilter({ value, onChange }: StatusFilterProps) {
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label="Status"
+      accessibilityLabel="Status"
       showsHorizontalScrollIndicator={false}
       style={styles.filterBar}
       contentContainerStyle={styles.filters}

@@ -55,7 +55,6 @@ function SenderProfileForm({ profile }: { profile: SenderProfile }) {
         label="Address and contact"
         placeholder="Address, email, tax number"
         multiline
-        scrollEnabled={false}
       />
       <FormTextField
         control={control}
@@ -63,7 +62,6 @@ function SenderProfileForm({ profile }: { profile: SenderProfile }) {
         label="Payment terms"
         placeholder="How to pay, and your bank details"
         multiline
-        scrollEnabled={false}
       />
       <FormField label="Payment is due">
         <SegmentedControl

@@ -14,5 +14,4 @@ export const useStyles = defineStyles(colors => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.link },
-  price: { alignItems: 'flex-end', flexShrink: 1 },
 }));

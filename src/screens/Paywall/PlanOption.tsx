@@ -1,6 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { View } from 'react-native';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { AppText } from '../../components/AppText';
 import { layout } from '../../components/layout.styles';
 import { Touchable } from '../../components/Touchable';
@@ -23,6 +23,14 @@ export function PlanOption({ product, isSelected, disabled, onPress }: PlanOptio
   const name = PLAN_NAMES[product.plan];
   const interval = BILLING_INTERVALS[product.plan];
   const offer = describeOffer(product);
+  const price = (
+    <>
+      <AppText variant="heading">{product.displayPrice}</AppText>
+      <AppText variant="footnote" color="muted">
+        {interval}
+      </AppText>
+    </>
+  );
   return (
     <Touchable
       role="radio"
@@ -33,18 +41,12 @@ export function PlanOption({ product, isSelected, disabled, onPress }: PlanOptio
       style={[styles.option, isSelected && styles.selected]}
     >
       <Icon size={22} color={isSelected ? colors.link : colors.muted} />
-      <View style={layout.fill}>
+      <AdaptiveRow trailing={price} style={layout.fill}>
         <AppText variant="cardTitle">{name}</AppText>
         <AppText variant="caption" color={product.trialDays > 0 ? 'success' : 'muted'}>
           {offer}
         </AppText>
-      </View>
-      <View style={styles.price}>
-        <AppText variant="heading">{product.displayPrice}</AppText>
-        <AppText variant="footnote" color="muted">
-          {interval}
-        </AppText>
-      </View>
+      </AdaptiveRow>
     </Touchable>
   );
 }

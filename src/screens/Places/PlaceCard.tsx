@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { ActivityIcon } from '../../components/ActivityIcon';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -13,7 +14,7 @@ const PAUSE_REASON_TEXTS: Record<PauseReason, string> = {
   permissionNotAlways: 'Needs location set to “Always”',
   imprecise: 'Needs Precise Location',
   unavailable: 'Background location is unavailable',
-  activityArchived: 'Its activity is archived. Choose another to resume.',
+  activityArchived: 'Its activity was archived or deleted. Choose another to resume.',
   overLimit: `iOS watches at most ${MAX_PLACES} places. Delete one to resume.`,
   monitoringFailed: 'iOS couldn’t watch this place. Daystripe retries whenever you open it.',
 };
@@ -43,23 +44,19 @@ export function PlaceCard({ place, isTracking, onPress }: PlaceCardProps) {
       accessibilityLabel={[name, activity.path, badge.label, detail].join(', ')}
       onPress={onPress}
     >
-      <View style={layout.row}>
-        <ActivityIcon activity={activity} size={44} />
-        <View style={layout.fill}>
-          <AppText variant="cardTitle">{name}</AppText>
-          <AppText variant="caption" color="muted" numberOfLines={2}>
-            {activity.path}
-          </AppText>
-        </View>
-      </View>
-      <View style={layout.row}>
-        <View>
-          <Badge {...badge} />
-        </View>
+      <AdaptiveRow icon={<ActivityIcon activity={activity} size={44} />}>
+        <AppText variant="cardTitle">{name}</AppText>
+        <AppText variant="caption" color="muted" numberOfLines={2}>
+          {activity.path}
+        </AppText>
+      </AdaptiveRow>
+      <View style={layout.wrap}>
+        <Badge {...badge} />
+
         <AppText
           variant="captionMedium"
           color={pauseReason ? 'warning' : 'muted'}
-          style={layout.fill}
+          style={layout.shrink}
         >
           {detail}
         </AppText>

@@ -40,7 +40,7 @@ function ReminderForm({ title, reminder, catalog, weekStartsOn }: ReminderFormPr
   const submitForm = handleSubmit(async draft => {
     const outcome = await runAction(
       services => saveReminder(services, getChangedFields(original, draft), reminder?.id),
-      reminder ? 'Saved reminder' : undefined,
+      reminder ? 'Reminder saved' : undefined,
     );
     if (outcome) {
       closeScreen();
@@ -51,7 +51,7 @@ function ReminderForm({ title, reminder, catalog, weekStartsOn }: ReminderFormPr
   });
 
   async function deleteAndClose(reminderId: string) {
-    if (await runAction(services => deleteReminder(services, reminderId), 'Deleted reminder')) {
+    if (await runAction(services => deleteReminder(services, reminderId), 'Reminder deleted')) {
       closeScreen();
     }
   }

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
 import { ActivityIcon, IconSquare } from '../../components/ActivityIcon';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { AppText } from '../../components/AppText';
 import { ProBadge } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout.styles';
 import { Notice } from '../../components/Notice';
 import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
@@ -48,19 +48,22 @@ function ReminderCard({ reminder, catalog, weekStartsOn }: ReminderCardProps) {
     <Card edgeColor={isPro && reminder.enabled ? palette.accent : colors.border} style={layout.row}>
       <Touchable
         onPress={() => navigation.navigate('ReminderEditor', { reminderId: reminder.id })}
-        style={[layout.row, layout.fill]}
+        style={layout.fill}
       >
-        {activity ? (
-          <ActivityIcon activity={activity} size={TOUCH_TARGET} />
-        ) : (
-          <IconSquare icon={BellRing} size={TOUCH_TARGET} />
-        )}
-        <View style={layout.fill}>
+        <AdaptiveRow
+          icon={
+            activity ? (
+              <ActivityIcon activity={activity} size={TOUCH_TARGET} />
+            ) : (
+              <IconSquare icon={BellRing} size={TOUCH_TARGET} />
+            )
+          }
+        >
           <AppText variant="cardTitle">{reminder.title}</AppText>
           <AppText variant="caption" color="muted">
             {describeSchedule(reminder, weekStartsOn)}
           </AppText>
-        </View>
+        </AdaptiveRow>
       </Touchable>
       {isPro ? (
         <ThemedSwitch title={reminder.title} value={reminder.enabled} onChange={setEnabled} />
@@ -75,21 +78,22 @@ export function RemindersScreen() {
   const navigation = useNavigation();
   const { isPro, openPaywall, runIfPro } = usePro();
   const { data, error } = useQuery(loadReminders);
-  const openNewReminder = () =>
-    runIfPro('reminders', () => navigation.navigate('ReminderEditor', {}));
+  const addAction = {
+    label: 'Add a reminder',
+    icon: Plus,
+    onPress: () => runIfPro('reminders', () => navigation.navigate('ReminderEditor', {})),
+  };
 
   return (
     <StackScreen
       title="Reminders"
-      headerActions={
-        <IconButton icon={Plus} label="New reminder" variant="header" onPress={openNewReminder} />
-      }
+      footer={data && data.reminders.length > 0 && <Button {...addAction} />}
     >
       <QueryError error={error} />
       {!isPro && (
         <Notice
           message="Reminders are paused until you have Pro."
-          action={{ label: 'See Pro', onPress: () => openPaywall('reminders') }}
+          action={{ label: 'See Pro plans', onPress: () => openPaywall('reminders') }}
         />
       )}
       {isPro && data?.reminders.some(({ enabled }) => enabled) && (
@@ -108,7 +112,7 @@ export function RemindersScreen() {
           icon={BellRing}
           title="No reminders yet"
           hint="Pick a time and days. Link an activity, and the reminder offers to start its timer."
-          action={{ label: 'Add a reminder', onPress: openNewReminder }}
+          action={addAction}
         />
       )}
     </StackScreen>

@@ -3,20 +3,24 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ActivityIcon } from '../../components/ActivityIcon';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { EntryCard } from '../../components/EntryCard';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout.styles';
 import { QueryError } from '../../components/QueryError';
+import { SectionHeading } from '../../components/SectionHeading';
 import { StackScreen } from '../../components/StackScreen';
 import { LIST_PAGE_SIZE, RESTORABLE_DAY_COUNT } from '../../constants/repair';
 import { useAction } from '../../hooks/useAction';
 import { useQuery } from '../../hooks/useQuery';
 import { getActivity, type Catalog } from '../../rules/catalog';
 import { formatDate, formatDayAndMonth, formatTime } from '../../rules/format';
+import { formatNumber } from '../../rules/locale';
 import { formatCount } from '../../rules/text';
 import {
   loadRecentlyDeleted,
@@ -24,7 +28,6 @@ import {
   restoreEntries,
   type DeletedRow,
 } from '../../services/repair/recentlyDeleted';
-import { CardList } from './CardList';
 import { styles } from './RecentlyDeletedScreen.styles';
 
 type RowOf<Type> = Extract<DeletedRow, { type: Type }>;
@@ -34,12 +37,12 @@ function DeletionHeading({ row: { deletedAt, entryCount } }: { row: RowOf<'headi
   const countText = formatCount(entryCount, 'entry', 'entries');
   return (
     <View style={[layout.wrap, styles.heading]}>
-      <AppText role="heading" variant="label" color="muted">
+      <SectionHeading style={layout.shrink}>
         Deleted {formatDayAndMonth(deletedAt)}, {formatTime(deletedAt)}
-      </AppText>
+      </SectionHeading>
       {entryCount > 1 && (
         <Button
-          label={`Restore all ${entryCount.toLocaleString()}`}
+          label={`Restore all ${formatNumber(entryCount)}`}
           variant="link"
           onPress={() =>
             runAction(services => restoreEntries(services, { deletedAt }), `Restored ${countText}`)
@@ -54,13 +57,12 @@ function DeletedActivityCard({ row: { activity, entryCount } }: { row: RowOf<'ac
   const runAction = useAction();
   return (
     <Card edgeColor={activity.color} style={[layout.row, styles.activity]}>
-      <ActivityIcon activity={activity} size={40} />
-      <View style={layout.fill}>
+      <AdaptiveRow icon={<ActivityIcon activity={activity} size={40} />} style={layout.fill}>
         <AppText variant="cardTitle">{activity.name}</AppText>
         <AppText variant="caption" color="muted">
           Activity with {formatCount(entryCount, 'entry', 'entries')}
         </AppText>
-      </View>
+      </AdaptiveRow>
       <IconButton
         icon={RotateCcw}
         label={`Restore ${activity.name}`}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActivityIcon } from '../../components/ActivityIcon';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -49,7 +50,7 @@ export function ReviewCard({
   return (
     <Card edgeColor={colors.warning} style={styles.card}>
       <View style={[layout.wrap, styles.titleRow]}>
-        <AppText role="heading" variant="subheading">
+        <AppText role="heading" variant="subheading" style={layout.shrink}>
           {title}
         </AppText>
         <AppText variant="captionMedium" color="muted">
@@ -97,19 +98,22 @@ export function ReviewEntryRow({
 }: ReviewEntryRowProps) {
   const styles = useStyles();
   return (
-    <Touchable onPress={() => onPress()} style={[layout.row, styles.entry]}>
-      <ActivityIcon activity={activity} size={36} />
-      <View style={layout.fill}>
+    <Touchable onPress={() => onPress()} style={styles.entry}>
+      <AdaptiveRow
+        icon={<ActivityIcon activity={activity} size={36} />}
+        trailing={
+          <AppText variant="cardTitle" tabular>
+            {entry.deleted ? 'Deleted' : <EntryDuration timing={entry} />}
+          </AppText>
+        }
+      >
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
         <AppText variant="caption" color="muted" numberOfLines={2}>
           {[formatTimeRange(entry, day), entry.note].filter(Boolean).join(' · ')}
         </AppText>
-      </View>
-      <AppText variant="cardTitle" tabular>
-        {entry.deleted ? 'Deleted' : <EntryDuration timing={entry} />}
-      </AppText>
+      </AdaptiveRow>
     </Touchable>
   );
 }

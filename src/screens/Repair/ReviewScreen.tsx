@@ -1,11 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryError } from '../../components/QueryError';
 import { StackScreen } from '../../components/StackScreen';
 import { useQuery } from '../../hooks/useQuery';
 import { loadReview } from '../../services/repair/review';
 import type { ScreenProps } from '../../types/navigation';
-import { CardList } from './CardList';
 import { ReviewItemCard } from './ReviewItemCard';
 
 export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {

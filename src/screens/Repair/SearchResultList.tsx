@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, CompactText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
 import { EntryCard } from '../../components/EntryCard';
 import { layout } from '../../components/layout.styles';
 import { useErrorReporter } from '../../hooks/useAction';
@@ -10,9 +11,9 @@ import { useServices } from '../../hooks/useServices';
 import { getActivity } from '../../rules/catalog';
 import { toggleItem } from '../../rules/collections';
 import { formatDate, formatDuration, formatTimeRange } from '../../rules/format';
+import { formatNumber } from '../../rules/locale';
 import { formatCount } from '../../rules/text';
 import { findMatchIds, type SearchResults } from '../../services/repair/search';
-import { CardList } from './CardList';
 import { useStyles } from './SearchResultList.styles';
 
 interface SelectionProps {
@@ -40,7 +41,7 @@ function ResultSummary({ results, selectedIds, onSelectionChange }: SelectionPro
     <View style={[layout.wrap, styles.summary]}>
       <AppText role="heading" variant="cardTitle">
         {selectedIds
-          ? `${selectedIds.length.toLocaleString()} selected`
+          ? `${formatNumber(selectedIds.length)} selected`
           : `${formatCount(results.matchCount, 'entry', 'entries')} · ${formatDuration(results.totalMs)}`}
       </AppText>
       {selectedIds ? (
@@ -73,7 +74,9 @@ export function SearchResultList({
 
   return (
     <>
-      <ResultSummary {...selectionProps} />
+      <CompactText>
+        <ResultSummary {...selectionProps} />
+      </CompactText>
       <CardList
         key={results.query}
         data={results.entries}

@@ -17,6 +17,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../redux/store';
 import { formatTimeRelativeTo } from '../../rules/format';
+import { formatNumber } from '../../rules/locale';
 import { formatCount } from '../../rules/text';
 import { listEntryConflicts } from '../../services/sync/conflicts';
 import {
@@ -56,7 +57,7 @@ function TransferProgress({ progress }: { progress: SyncProgress }) {
     <>
       <ProgressBar label="Upload progress" fraction={progress.recordCount / progress.totalCount} />
       <AppText variant="caption" color="muted" tabular>
-        Uploaded {progress.recordCount.toLocaleString()} of{' '}
+        Uploaded {formatNumber(progress.recordCount)} of{' '}
         {formatCount(progress.totalCount, 'change')}
       </AppText>
     </>
@@ -73,7 +74,7 @@ function ConflictsRow() {
     <ListRow
       title="Sync conflicts"
       icon={Copy}
-      value={conflicts.length.toLocaleString()}
+      value={formatNumber(conflicts.length)}
       onPress={() => navigation.navigate('SyncConflicts')}
     />
   );

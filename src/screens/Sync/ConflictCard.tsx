@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActivityIcon } from '../../components/ActivityIcon';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -46,31 +47,28 @@ function VersionPanel({ title, version, currency, children }: VersionPanelProps)
       <AppText variant="label" color="muted">
         {title}
       </AppText>
-      <View style={layout.row}>
-        <ActivityIcon activity={activity} size={40} />
-        <View style={layout.fill}>
-          <AppText variant="cardTitle">{activity.path}</AppText>
-          <AppText variant="caption" color="muted" tabular>
-            {formatTimeRange(entry)}
-          </AppText>
-          {currency !== undefined && entry.rateCentsSnapshot !== null && !entry.deleted && (
-            <AppText variant="captionMedium" color="success" tabular>
-              <EntryEarnings
-                timing={entry}
-                rateCents={entry.rateCentsSnapshot}
-                currency={currency}
-              />
+      <AdaptiveRow
+        icon={<ActivityIcon activity={activity} size={40} />}
+        trailing={
+          entry.deleted ? (
+            <Badge label="Deleted" tone="error" />
+          ) : (
+            <AppText variant="cardTitle" tabular>
+              <EntryDuration timing={entry} />
             </AppText>
-          )}
-        </View>
-        {entry.deleted ? (
-          <Badge label="Deleted" tone="error" />
-        ) : (
-          <AppText variant="cardTitle" tabular>
-            <EntryDuration timing={entry} />
+          )
+        }
+      >
+        <AppText variant="cardTitle">{activity.path}</AppText>
+        <AppText variant="caption" color="muted" tabular>
+          {formatTimeRange(entry)}
+        </AppText>
+        {currency !== undefined && entry.rateCentsSnapshot !== null && !entry.deleted && (
+          <AppText variant="captionMedium" color="success" tabular>
+            <EntryEarnings timing={entry} rateCents={entry.rateCentsSnapshot} currency={currency} />
           </AppText>
         )}
-      </View>
+      </AdaptiveRow>
       {pausesText !== '' && (
         <AppText variant="caption" color="muted">
           Paused {pausesText}

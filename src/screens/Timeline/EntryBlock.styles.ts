@@ -3,7 +3,7 @@ import { defineStyles } from '../../hooks/useTheme';
 export const useStyles = defineStyles(colors => ({
   frame: { position: 'absolute', padding: 1 },
   block: { flex: 1, borderRadius: 10, borderLeftWidth: 4, overflow: 'hidden' },
-  texts: { paddingHorizontal: 10, paddingTop: 3 },
+  texts: { paddingHorizontal: 10, paddingTop: 2 },
   titleRow: { flexDirection: 'row', gap: 6 },
   pause: {
     position: 'absolute',

@@ -8,6 +8,7 @@ import { Chip } from '../../components/Chip';
 import { layout } from '../../components/layout.styles';
 import { ListRow, ListSection } from '../../components/ListSection';
 import { QueryError } from '../../components/QueryError';
+import { SectionHeading } from '../../components/SectionHeading';
 import { Sheet } from '../../components/Sheet';
 import { useAction } from '../../hooks/useAction';
 import { useQuery } from '../../hooks/useQuery';
@@ -98,9 +99,7 @@ function GapChoices({ gap, options, onClose }: GapSheetProps & { options: GapOpt
           ))}
         </ListSection>
       )}
-      <AppText role="heading" variant="label" color="muted" style={styles.listTitle}>
-        Likeliest first
-      </AppText>
+      <SectionHeading style={styles.listTitle}>Likeliest first</SectionHeading>
     </View>
   );
 

@@ -25,6 +25,7 @@ import type { TabProps } from '../../types/navigation';
 import type { Interval } from '../../types/time';
 import { DayCanvas } from './DayCanvas';
 import { DayList } from './DayList';
+import { styles as listStyles } from './DayList.styles';
 import { GapSheet } from './GapSheet';
 import { MonthSheet } from '../../components/MonthSheet';
 import { ReviewBadge } from './ReviewBadge';
@@ -108,7 +109,7 @@ export function TimelineScreen({ navigation, route }: TabProps<'Timeline'>) {
           {day && day.entries.length > 0 && !error ? (
             <DayView key={day.bounds.start} day={day} onGapPress={setOpenGap} />
           ) : (
-            <ScrollView contentContainerStyle={layout.screenContent}>
+            <ScrollView contentContainerStyle={listStyles.content}>
               <QueryError error={error} />
               {day && !error && (
                 <EmptyState

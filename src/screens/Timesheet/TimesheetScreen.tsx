@@ -1,13 +1,12 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { ActivityMultiSelect } from '../../components/ActivitySelect';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { AppText } from '../../components/AppText';
 import { ColorDot } from '../../components/ColorDot';
 import { DateRangeFields } from '../../components/DateRangeFields';
 import { EmptyState } from '../../components/EmptyState';
 import { FormField } from '../../components/FormField';
-import { layout } from '../../components/layout.styles';
 import { QueryError } from '../../components/QueryError';
 import { RangePresets } from '../../components/RangePresets';
 import { SharePdfButton } from '../../components/SharePdfButton';
@@ -45,13 +44,18 @@ function SummaryCard({ summary }: { summary: TimesheetSummary }) {
       hint="The PDF also has a grid for each week, and every entry with its note."
     >
       {summary.breakdown.map(({ activity, durationMs }) => (
-        <View key={activity.id} accessible style={layout.row}>
-          <ColorDot color={activity.color} size={10} />
-          <AppText style={layout.fill}>{activity.path}</AppText>
-          <AppText variant="bodyStrong" tabular>
-            {formatDuration(durationMs)}
-          </AppText>
-        </View>
+        <AdaptiveRow
+          key={activity.id}
+          accessible
+          icon={<ColorDot color={activity.color} size={10} />}
+          trailing={
+            <AppText variant="bodyStrong" tabular>
+              {formatDuration(durationMs)}
+            </AppText>
+          }
+        >
+          <AppText>{activity.path}</AppText>
+        </AdaptiveRow>
       ))}
     </FormField>
   );
@@ -73,7 +77,7 @@ export function TimesheetScreen({ route }: ScreenProps<'Timesheet'>) {
   ];
   return (
     <StackScreen
-      title="Timesheet"
+      title="PDF export"
       footer={
         <SharePdfButton
           disabled={!currentSummary || currentSummary.totalMs === 0}

@@ -7,7 +7,9 @@ import { ACTIVITY_SEARCH_THRESHOLD } from '../../components/ActivitySheet';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout.styles';
+import { SectionHeading } from '../../components/SectionHeading';
 import { SearchField } from '../../components/TextField';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import {
   getActivity,
@@ -26,6 +28,7 @@ export function ActivityGrid({ state }: { state: TrackState }) {
   const { catalog, running, todayTotals, loadedAt } = state;
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const [searchText, setSearchText] = useState('');
   const isSearchable = listUnarchivedActivities(catalog).length > ACTIVITY_SEARCH_THRESHOLD;
   const tickingActivityId = running && isTicking(running) ? running.activityId : null;
@@ -51,16 +54,12 @@ export function ActivityGrid({ state }: { state: TrackState }) {
   function renderRow({ item: row }: { item: TrackRow }) {
     switch (row.type) {
       case 'heading':
-        return (
-          <AppText role="heading" variant="label" color="muted" style={styles.heading}>
-            {row.title}
-          </AppText>
-        );
+        return <SectionHeading style={styles.heading}>{row.title}</SectionHeading>;
       case 'tiles':
         return (
           <View style={styles.tiles}>
             {row.activities.map((activity, columnIndex) => (
-              <View key={columnIndex} style={styles.cell}>
+              <View key={columnIndex} style={[styles.cell, isLargeText && styles.fullWidthCell]}>
                 {renderTile(activity)}
               </View>
             ))}

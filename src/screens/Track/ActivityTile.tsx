@@ -10,6 +10,7 @@ import { LiveDuration } from '../../components/LiveDuration';
 import { Touchable } from '../../components/Touchable';
 import { useAction } from '../../hooks/useAction';
 import { useActivityPalette } from '../../hooks/useActivityPalette';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { toggleTimer, type ToggleOutcome } from '../../services/timer';
 import { useStyles } from './ActivityTile.styles';
@@ -22,13 +23,16 @@ const ACTION_HINTS: Record<TileStatus, string> = {
   paused: 'Resumes the timer',
 };
 
+/** Adds "Running" to what VoiceOver reads. A paused tile says so in its text. */
+const RUNNING_ICON_PROPS = { accessible: true, role: 'img', 'aria-label': 'Running' } as const;
+
 // The props are primitives, so that a write re-renders only the tiles that it changed.
 interface ActivityTileProps {
   activityId: string;
   name: string;
   color: string;
   icon: string;
-  /** Set for a subcategory, which is drawn as a row. */
+  /** Set for a subcategory, which is drawn as a row unless the text is large. */
   parentName?: string;
   status: TileStatus;
   todayMs: number;
@@ -50,8 +54,10 @@ export const ActivityTile = memo(function Tile({
   const palette = useActivityPalette(color);
   const navigation = useNavigation();
   const runAction = useAction();
+  const isLargeText = useIsLargeText();
   const isActive = status !== 'idle';
   const isSubcategory = parentName !== undefined;
+  const isRow = isSubcategory && !isLargeText;
   const StatusIcon = status === 'running' ? Square : Play;
   const undoMessages: Partial<Record<ToggleOutcome, string>> = {
     stopped: `Stopped ${name}`,
@@ -62,7 +68,7 @@ export const ActivityTile = memo(function Tile({
   return (
     <Touchable
       accessibilityHint={ACTION_HINTS[status]}
-      accessibilityState={{ selected: isActive }}
+
       onPress={() =>
         runAction(
           services => toggleTimer(services, activityId),
@@ -72,16 +78,12 @@ export const ActivityTile = memo(function Tile({
       onLongPress={() => navigation.navigate('ActivityEditor', { activityId })}
       style={[
         styles.tile,
-        isSubcategory && styles.subcategory,
+        isRow && styles.subcategory,
         isActive && { backgroundColor: palette.fill },
       ]}
     >
-      <ActivityIcon
-        activity={{ color, icon }}
-        size={isSubcategory ? 36 : 48}
-        isInverted={isActive}
-      />
-      <View style={isSubcategory && layout.fill}>
+      <ActivityIcon activity={{ color, icon }} size={isRow ? 36 : 48} isInverted={isActive} />
+      <View style={isRow && layout.fill}>
         <AppText variant="cardTitle" color={isActive ? 'onPrimary' : 'text'} numberOfLines={3}>
           {name}
         </AppText>
@@ -92,7 +94,7 @@ export const ActivityTile = memo(function Tile({
           {isSubcategory && ` · in ${parentName}`}
         </AppText>
       </View>
-      <View style={!isSubcategory && styles.cornerIcon}>
+      <View {...(status === 'running' && RUNNING_ICON_PROPS)} style={!isRow && styles.cornerIcon}>
         <StatusIcon
           size={17}
           color={isActive ? colors.onPrimary : colors.muted}

@@ -14,5 +14,7 @@ export const useStyles = defineStyles(colors => ({
   },
   // As tall as the running bar's text, so that tiles do not move when a timer starts or stops.
   idleText: { flex: 1, minHeight: 59, justifyContent: 'center' },
+  // With earnings, the text extends into the panel's padding to keep that height.
+  threeLines: { marginTop: -4, marginBottom: -5 },
   mainControl: { backgroundColor: colors.onPrimary },
 }));

@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { EntryDuration, EntryEarnings } from '../../components/EntryDuration';
 import { HeaderPanel } from '../../components/Header';
 import { layout } from '../../components/layout.styles';
@@ -31,6 +31,8 @@ export function RunningBar({ entry, activityName, now }: RunningBarProps) {
   const currency = useEarningsCurrency();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isPaused = entry.pauseStartedAt !== null;
+  const rateCents = entry.rateCentsSnapshot;
+  const hasEarnings = currency !== undefined && rateCents !== null;
   const PauseIcon = isPaused ? Play : Pause;
   const status = isPaused ? 'paused' : `since ${formatTimeRelativeTo(entry.start, now)}`;
 
@@ -39,7 +41,7 @@ export function RunningBar({ entry, activityName, now }: RunningBarProps) {
       <Touchable
         accessibilityHint="Offers an earlier start, or edits the entry"
         onPress={() => setIsSheetOpen(true)}
-        style={layout.fill}
+        style={[layout.fill, hasEarnings && styles.threeLines]}
       >
         <View style={styles.caption}>
           <AppText
@@ -47,7 +49,6 @@ export function RunningBar({ entry, activityName, now }: RunningBarProps) {
             color="onPrimary"
             numberOfLines={2}
             style={layout.shrink}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {activityName} · {status}
           </AppText>
@@ -56,7 +57,7 @@ export function RunningBar({ entry, activityName, now }: RunningBarProps) {
           </View>
         </View>
         <AppText
-          variant="display"
+          variant={hasEarnings ? 'title' : 'display'}
           color="onPrimary"
           tabular
           numberOfLines={1}
@@ -65,15 +66,9 @@ export function RunningBar({ entry, activityName, now }: RunningBarProps) {
         >
           <EntryDuration timing={entry} format={formatStopwatch} />
         </AppText>
-        {currency !== undefined && entry.rateCentsSnapshot !== null && (
-          <AppText
-            variant="captionStrong"
-            color="onPrimary"
-            tabular
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            <EntryEarnings timing={entry} rateCents={entry.rateCentsSnapshot} currency={currency} />{' '}
-            earned
+        {hasEarnings && (
+          <AppText variant="captionStrong" color="onPrimary" tabular>
+            <EntryEarnings timing={entry} rateCents={rateCents} currency={currency} /> earned
           </AppText>
         )}
       </Touchable>
@@ -126,15 +121,10 @@ export function IdleBar() {
 function IdleText({ caption, title }: { caption: string; title: string }) {
   return (
     <View style={useStyles().idleText}>
-      <AppText
-        variant="captionMedium"
-        color="onPrimary"
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <AppText variant="captionMedium" color="onPrimary" numberOfLines={1}>
         {caption}
       </AppText>
-      <AppText variant="heading" color="onPrimary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <AppText variant="heading" color="onPrimary">
         {title}
       </AppText>
     </View>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { layout } from '../../components/layout.styles';
-import type { SelectProps } from '../../components/SegmentedControl';
+import { Chip } from './Chip';
+import { layout } from './layout.styles';
+import type { SelectProps } from './SegmentedControl';
 
 /** A lighter alternative to SegmentedControl, for a choice inside a card. */
 export function RadioChips<Value>({ label, options, value, onChange }: SelectProps<Value>) {

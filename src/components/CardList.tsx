@@ -1,9 +1,9 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../constants/theme';
+import { SPACING } from '../constants/theme';
 
 /** Lets the last card scroll clear of an Undo toast. */
-const TOAST_CLEARANCE = 140;
+const TOAST_CLEARANCE = 84;
 
 /** A list of cards that fills a pushed screen. */
 export function CardList<Item>(listProps: FlashListProps<Item>) {

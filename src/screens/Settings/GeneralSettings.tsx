@@ -1,22 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import { ActivityIndicator } from 'react-native';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { ListRow, ListSection } from '../../components/ListSection';
-import { Notice } from '../../components/Notice';
 import { SelectRow } from '../../components/SelectRow';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { usePro } from '../../hooks/usePro';
-import { usePurchases } from '../../hooks/usePurchases';
 import { useQuery } from '../../hooks/useQuery';
 import { useDevices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
-import { useAppSelector } from '../../redux/store';
-import { describeEntitlement } from '../../rules/proText';
-import { LONG_TIMER_HOURS } from '../../rules/settings';
+import { listWeekdays } from '../../rules/format';
+import { LONG_TIMER_HOURS, WEEK_STARTS_ON } from '../../rules/settings';
 import { formatCount } from '../../rules/text';
 import { loadReminders } from '../../services/reminders';
 
@@ -72,37 +68,36 @@ function LongTimerRow() {
   );
 }
 
-export function GoalsSettings() {
+function WeekStartRow() {
+  const [weekStartsOn, saveWeekStart] = useSetting(WEEK_STARTS_ON);
+  const options = listWeekdays(WEEK_STARTS_ON.defaultValue, 'long').map(({ name, weekday }) => ({
+    label: name,
+    value: weekday,
+  }));
   return (
-    <>
-      <NotificationsRow />
-      <RemindersRow />
-      <LongTimerRow />
-    </>
+    <SelectRow
+      label="Week starts on"
+      icon={CalendarDays}
+      options={options}
+      value={weekStartsOn}
+      onChange={saveWeekStart}
+    />
   );
 }
 
-export function ProSettings() {
-  const entitlement = useAppSelector(state => state.entitlement);
-  const { openPaywall } = usePro();
-  const { pendingOperation, notice, startRestore } = usePurchases();
+export function GeneralSettings() {
+  const navigation = useNavigation();
   return (
-    <>
-      <ListSection>
-        <ListRow
-          title="Daystripe Pro"
-          subtitle={describeEntitlement(entitlement)}
-          icon={Sparkles}
-          onPress={openPaywall}
-        />
-        <ListRow
-          title="Restore purchases"
-          icon={RotateCcw}
-          trailing={pendingOperation && <ActivityIndicator aria-hidden />}
-          onPress={startRestore}
-        />
-      </ListSection>
-      {notice && <Notice {...notice} />}
-    </>
+    <ListSection title="General">
+      <WeekStartRow />
+      <ListRow
+        title="Widget and Siri"
+        icon={LayoutGrid}
+        onPress={() => navigation.navigate('Widget')}
+      />
+      <NotificationsRow />
+      <RemindersRow />
+      <LongTimerRow />
+    </ListSection>
   );
 }
