@@ -2,6 +2,7 @@ import { useSyncExternalStore, type ComponentType } from 'react';
 import type { Runtime } from '../../src/services/runtime';
 import type { DatabaseFiles } from '../../src/types/sql';
 import { loadSampleData } from '../sampleData/loadSampleData';
+import { EdgeCasesPanel } from './EdgeCasesPanel';
 import { PanelButton, PanelSection, type PanelProps } from './panelControls';
 
 interface ControlPanelProps {
@@ -33,6 +34,7 @@ export function ControlPanel({ runtime, panels, databaseFiles }: ControlPanelPro
         <PanelButton label="Reset" onClick={resetPreview} />
       </PanelSection>
       {services && panels.map((Panel, index) => <Panel key={index} services={services} />)}
+      {services && <EdgeCasesPanel services={services} runtime={runtime} />}
     </>
   );
 }

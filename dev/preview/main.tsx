@@ -10,15 +10,20 @@ import { createSyncPreview } from './features/sync';
 import { createExtensionsPreview } from './features/extensions';
 import { createInvoicesPreview } from './features/invoices';
 import { createAutomationPreview } from './features/automation';
+import { loadFontScale, simulateFontScale } from './fontScale';
+import { disableHiddenViews } from './hiddenViews';
 
 const LOCK_NAME = 'daystripe-preview';
 const LOCK_MESSAGE_DELAY_MS = 1000;
 
 const panelElement = document.getElementById('panel') as HTMLElement;
-const appRoot = createRoot(document.getElementById('app') as HTMLElement);
+const appElement = document.getElementById('app') as HTMLElement;
+const appRoot = createRoot(appElement);
 
 function startPreview() {
   suppressClicksAfterDrag();
+  disableHiddenViews(appElement);
+  simulateFontScale(Number(loadFontScale()));
   const context = {
     clock: { getTime: () => Date.now() },
     databaseFiles: createBrowserDatabaseFiles(),
