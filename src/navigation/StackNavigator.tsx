@@ -1,4 +1,8 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { getFocusedRouteNameFromRoute, type RouteProp } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ActivitiesScreen } from '../screens/Activities/ActivitiesScreen';
@@ -41,10 +45,22 @@ function renderScreenLayout({
 }
 
 /** Metro inlines imports, so `getComponent` defers each screen's modules until it first opens. */
+/** Settings is the only screen without a blue header behind the status bar. */
+function getTabsOptions({
+  route,
+}: {
+  route: RouteProp<StackRoutes, 'Tabs'>;
+}): NativeStackNavigationOptions {
+  return { statusBarStyle: getFocusedRouteNameFromRoute(route) === 'Settings' ? 'auto' : 'light' };
+}
+
 export function StackNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, statusBarStyle: 'light' }}
+      screenLayout={renderScreenLayout}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} options={getTabsOptions} />
       <Stack.Screen name="Activities" getComponent={() => ActivitiesScreen} />
       <Stack.Screen name="ActivityEditor" getComponent={() => ActivityEditorScreen} />
       <Stack.Screen name="EntryEditor" getComponent={() => EntryEditorScreen} />
