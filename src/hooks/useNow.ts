@@ -8,7 +8,8 @@ import { useVisibleEffect } from './useVisibleEffect';
  */
 export function useNow(intervalMs: number | null): number {
   const { clock } = useDevices();
-  const [, setTickIndex] = useState(0);
+  // Starting at the current index spares a second render after mounting.
+  const [, setTickIndex] = useState(() => Math.floor(clock.getTime() / (intervalMs ?? Infinity)));
   useVisibleEffect(
     useCallback(() => {
       if (intervalMs === null) {

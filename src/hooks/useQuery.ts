@@ -26,6 +26,23 @@ export function useQuery<Args extends unknown[], Data>(
   useVisibleEffect(
     useCallback(() => {
       let requestedRevision: number | null = null;
+      let hasResult = false;
+
+      /** A superseded result is dropped, unless the screen is still waiting for its first. */
+      function handleData(revision: number, data: Data) {
+        if (revision === requestedRevision || (requestedRevision !== null && !hasResult)) {
+          hasResult = true;
+          setState({ data });
+        }
+      }
+
+      function handleError(revision: number, error: unknown) {
+        if (revision === requestedRevision) {
+          hasResult = true;
+          setState(({ data }) => ({ data, error }));
+        }
+      }
+
       function refreshData() {
         const { revision } = store.getState();
         if (revision === requestedRevision) {
@@ -33,8 +50,8 @@ export function useQuery<Args extends unknown[], Data>(
         }
         requestedRevision = revision;
         loadData(services, ...stableArgs).then(
-          data => revision === requestedRevision && setState({ data }),
-          error => revision === requestedRevision && setState(({ data }) => ({ data, error })),
+          data => handleData(revision, data),
+          error => handleError(revision, error),
         );
       }
 

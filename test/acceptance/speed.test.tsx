@@ -156,3 +156,21 @@ test('a new note is folded before the first search', async () => {
 
   expect(await app.services.database.read(hasUnfoldedNotes)).toBe(false);
 });
+
+test('a screen shows its first result while a newer query is still pending', async () => {
+  const app = await launchApp();
+  const { database } = app.services;
+  let releaseQueue;
+  const queueReleased = new Promise(resolve => (releaseQueue = resolve));
+  app.devices.databaseFiles.beforeQuery = () => {
+    app.devices.databaseFiles.beforeQuery = undefined;
+    database.read(() => queueReleased);
+    database.announceChange('environment');
+  };
+
+  await openTab('Timeline');
+  const emptyState = screen.queryByText('Nothing tracked');
+  await runAndFlush(releaseQueue);
+
+  expect(emptyState).not.toBeNull();
+});
