@@ -1,4 +1,5 @@
 import { BYTE_ORDER_MARK } from '../../constants/files';
+import { DAY_MS } from '../../constants/time';
 import { getCatalog } from '../../db/repositories/catalog';
 import {
   getHistoryRange,
@@ -7,12 +8,15 @@ import {
   type ExportScope,
 } from '../../db/repositories/csv';
 import { resolveActivitySelection } from '../../rules/activitySelection';
-import { splitIntoPeriods, toDateKey } from '../../rules/calendar';
+import { toDateKey } from '../../rules/calendar';
 import type { Catalog } from '../../rules/catalog';
 import { createRowFormatter, HEADER_LINE } from '../../rules/csv/rowWriter';
 import type { ExportFilter } from '../../types/csv';
 import type { TextFile } from '../../types/files';
 import type { Services } from '../context';
+
+/** Short enough for the screen to respond between batches. */
+const BATCH_RANGE_MS = 120 * DAY_MS;
 
 function toScope(catalog: Catalog, { range, activityIds }: ExportFilter): ExportScope {
   return {
@@ -38,9 +42,11 @@ export function buildCsvFile({ database }: Services, filter: ExportFilter): Prom
     const { range, activityIds } = toScope(catalog, filter);
     const formatRows = createRowFormatter(catalog);
     const chunks = [BYTE_ORDER_MARK + HEADER_LINE];
-    // One query per month keeps each step short enough for the screen to respond in between.
-    for (const month of splitIntoPeriods(range ?? (await getHistoryRange(session)), 'month')) {
-      chunks.push(formatRows(await selectExportColumns(session, { range: month, activityIds })));
+    const { start, end } = range ?? (await getHistoryRange(session));
+    for (let batchStart = start; batchStart < end; batchStart += BATCH_RANGE_MS) {
+      const batchRange = { start: batchStart, end: Math.min(batchStart + BATCH_RANGE_MS, end) };
+      const columns = await selectExportColumns(session, { range: batchRange, activityIds });
+      chunks.push(formatRows(columns));
     }
     return { name: buildFileName(filter, now), chunks };
   });
