@@ -13,7 +13,7 @@ import { parseInput } from '../../rules/validation';
 import type { CsvDocument, CsvEntry, DateOrderQuestion } from '../../types/csv';
 import type { Interval } from '../../types/time';
 import type { Services } from '../context';
-import { createId } from '../ids';
+import { createId, createIdSequence } from '../ids';
 import { createPhaseReporter, type ProgressOptions, type ReportProgress } from './progress';
 import { parseCsvDocument, type ParsedCsv } from './readCsv';
 
@@ -109,13 +109,14 @@ async function insertActivities(session: Session, targets: ActivityTarget[], now
 }
 
 function buildEntryRecord(
+  id: string,
   { start, end, pausedMs, note, startUtcOffset, endUtcOffset }: CsvEntry,
   activityId: string,
   rateCentsSnapshot: number | null,
   now: number,
 ): NewRecord<'entry'> {
   return {
-    id: createId(),
+    id,
     activityId,
     start,
     end,
@@ -146,6 +147,7 @@ export function commitImport(
     await insertActivities(session, plan.matcher.newActivities, now);
 
     const reportProgress = createPhaseReporter(options, 0.1, 1);
+    const createEntryId = createIdSequence();
     const ratesByActivityId = new Map<string, number | null>();
     const batches = splitIntoChunks(plan.newEntries, BATCH_SIZE);
     for (const [index, batch] of batches.entries()) {
@@ -155,7 +157,8 @@ export function commitImport(
         if (!ratesByActivityId.has(id)) {
           ratesByActivityId.set(id, await getEffectiveRate(session, id));
         }
-        records.push(buildEntryRecord(entry, id, ratesByActivityId.get(id) ?? null, now));
+        const rateCents = ratesByActivityId.get(id) ?? null;
+        records.push(buildEntryRecord(createEntryId(), entry, id, rateCents, now));
       }
       await upsertRecords(session, 'entry', records);
       reportProgress((index + 1) / batches.length);
