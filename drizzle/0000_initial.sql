@@ -221,7 +221,7 @@ CREATE TABLE `settings` (
 	`value` text
 );
 --> statement-breakpoint
-CREATE INDEX `settings_unsent` ON `settings` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE INDEX `settings_unsent` ON `settings` (`id`) WHERE unsent = 1 AND id NOT GLOB 'health:*';--> statement-breakpoint
 CREATE TABLE `conflicts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,

@@ -8,3 +8,6 @@ export const SYNC_CHANGE_DELAY_MS = SECOND_MS;
 export const CLOUD_TIMEOUT_MS = MINUTE_MS;
 export const MIN_RETRY_DELAY_MS = 5 * SECOND_MS;
 export const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
+
+/** A setting whose key has this prefix describes Health entries, and is never uploaded. */
+export const HEALTH_SETTING_PREFIX = 'health:';

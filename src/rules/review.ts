@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { MAX_REVIEW_OVERLAPS } from '../constants/repair';
+import { HEALTH_SETTING_PREFIX } from '../constants/sync';
 import type { Entry } from '../types/records';
 import { findOverlaps, type Overlap } from './overlaps';
 import type { SettingDefinition } from './settings';
@@ -14,17 +15,17 @@ export interface EntryReview {
 export type EntryReviews = ReadonlyMap<string, EntryReview>;
 
 /** A synced setting per entry, so that accepting one syncs and can be undone. */
-export function defineReviewSetting(entryId: string): SettingDefinition<EntryReview> {
+export function defineReviewSetting(entry: Entry): SettingDefinition<EntryReview> {
   return {
-    key: getReviewKey(entryId),
+    key: getReviewKey(entry),
     scope: 'synced',
     schema: v.object({ acceptedDurationMs: v.number(), acceptedOverlapIds: v.array(v.string()) }),
     defaultValue: { acceptedDurationMs: 0, acceptedOverlapIds: [] },
   };
 }
 
-export function getReviewKey(entryId: string): string {
-  return `entryReview:${entryId}`;
+export function getReviewKey({ id, source }: Entry): string {
+  return `${source === 'health' ? HEALTH_SETTING_PREFIX : ''}entryReview:${id}`;
 }
 
 export interface OverlapPair {

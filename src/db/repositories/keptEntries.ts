@@ -1,12 +1,14 @@
 // Remembers which entries of "Deleted activity" came from which activity, in synced settings, so
 // that restoring the activity on any phone takes them back.
+import { sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import { DELETED_ACTIVITY_ID } from '../../constants/database';
+import { HEALTH_SETTING_PREFIX } from '../../constants/sync';
 import { splitIntoChunks } from '../../rules/collections';
 import type { SettingDefinition } from '../../rules/settings';
 import type { Activity } from '../../types/records';
-import type { Session } from '../session';
-import { listEntryIdsOf, updateEntries } from './entries';
+import { isOneOf, type Session } from '../session';
+import { listEntryIdsOf, selectEntryIds, updateEntries } from './entries';
 import { getSetting, putSetting } from './settings';
 
 /** Keeps each setting far below iCloud's limit of 1 MB per record. */
@@ -14,26 +16,34 @@ const IDS_PER_SETTING = 1000;
 
 type ActivityDeletion = Pick<Activity, 'id' | 'deletedAt'>;
 
-function defineChunkSetting(
-  { id, deletedAt }: ActivityDeletion,
-  chunkIndex: number,
-): SettingDefinition<string[]> {
+function getListKey({ id, deletedAt }: ActivityDeletion): string {
+  return `keptEntries:${id}:${deletedAt}`;
+}
+
+function defineChunkSetting(listKey: string, chunkIndex: number): SettingDefinition<string[]> {
   return {
-    key: `keptEntries:${id}:${deletedAt}:${chunkIndex}`,
+    key: `${listKey}:${chunkIndex}`,
     scope: 'synced',
     schema: v.array(v.string()),
     defaultValue: [],
   };
 }
 
-async function listChunks(session: Session, deletion: ActivityDeletion): Promise<string[][]> {
+async function listChunks(session: Session, listKey: string): Promise<string[][]> {
   const chunks: string[][] = [];
-  let chunk = await getSetting(session, defineChunkSetting(deletion, 0));
+  let chunk = await getSetting(session, defineChunkSetting(listKey, 0));
   while (chunk.length > 0) {
     chunks.push(chunk);
-    chunk = await getSetting(session, defineChunkSetting(deletion, chunks.length));
+    chunk = await getSetting(session, defineChunkSetting(listKey, chunks.length));
   }
   return chunks;
+}
+
+async function appendIds(session: Session, now: number, listKey: string, ids: readonly string[]) {
+  const firstIndex = (await listChunks(session, listKey)).length;
+  for (const [index, chunk] of splitIntoChunks(ids, IDS_PER_SETTING).entries()) {
+    await putSetting(session, defineChunkSetting(listKey, firstIndex + index), chunk, now);
+  }
 }
 
 /** Moves entries of a deleted activity to "Deleted activity". */
@@ -43,10 +53,12 @@ export async function keepEntries(
   deletion: ActivityDeletion,
   entryIds: readonly string[],
 ): Promise<void> {
-  const firstIndex = (await listChunks(session, deletion)).length;
-  for (const [index, chunk] of splitIntoChunks(entryIds, IDS_PER_SETTING).entries()) {
-    await putSetting(session, defineChunkSetting(deletion, firstIndex + index), chunk, now);
-  }
+  const listKey = getListKey(deletion);
+  const isKept = isOneOf(sql`id`, entryIds);
+  const healthIds = await selectEntryIds(session, sql`${isKept} AND source = 'health'`);
+  const otherIds = await selectEntryIds(session, sql`${isKept} AND source <> 'health'`);
+  await appendIds(session, now, HEALTH_SETTING_PREFIX + listKey, healthIds);
+  await appendIds(session, now, listKey, otherIds);
   await updateEntries(session, entryIds, { activityId: DELETED_ACTIVITY_ID });
 }
 
@@ -55,7 +67,9 @@ export async function listKeptEntryIds(
   session: Session,
   deletion: ActivityDeletion,
 ): Promise<string[]> {
-  const keptIds = new Set((await listChunks(session, deletion)).flat());
+  const listKey = getListKey(deletion);
+  const healthChunks = await listChunks(session, HEALTH_SETTING_PREFIX + listKey);
+  const keptIds = new Set([...healthChunks, ...(await listChunks(session, listKey))].flat());
   return keptIds.size === 0
     ? []
     : (await listEntryIdsOf(session, DELETED_ACTIVITY_ID)).filter(id => keptIds.has(id));

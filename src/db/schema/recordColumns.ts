@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { index, integer, text, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { HEALTH_SETTING_PREFIX } from '../../constants/sync';
 import type { UnknownFields } from '../../rules/records/serialization';
 
 /** A row's sync state. It is not part of the record, so undo and backups exclude it. */
@@ -24,9 +25,16 @@ export function createRecordColumns() {
   };
 }
 
-/** Matches the rows to upload. App Review guideline 5.1.3(ii) bars health data from iCloud. */
+/** By table name. App Review guideline 5.1.3(ii) bars health data from iCloud. */
+const HEALTH_EXCLUSIONS: Record<string, string> = {
+  entries: "source <> 'health'",
+  settings: `id NOT GLOB '${HEALTH_SETTING_PREFIX}*'`,
+};
+
+/** Matches the rows to upload. */
 export function isPendingUpload(tableName: string): SQL {
-  return tableName === 'entries' ? sql`unsent = 1 AND source <> 'health'` : sql`unsent = 1`;
+  const exclusion = HEALTH_EXCLUSIONS[tableName];
+  return sql.raw(exclusion ? `unsent = 1 AND ${exclusion}` : 'unsent = 1');
 }
 
 /**

@@ -56,7 +56,7 @@ export function findForgottenTimer({ database }: Services): Promise<LongEntry | 
       return null;
     }
     const limitMs = await getLongTimerLimit(session);
-    const { acceptedDurationMs } = await getEntryReview(session, entry.id);
+    const { acceptedDurationMs } = await getEntryReview(session, entry);
     return isTooLong(entry, limitMs, acceptedDurationMs, now)
       ? buildLongEntry(session, now, entry, limitMs)
       : null;
@@ -81,7 +81,7 @@ export function endEntryAt({ database }: Services, shown: Pick<Entry, 'id' | 'en
     // The user chose this length, so it must not come back for review.
     if (isTooLong({ ...entry, ...plan.timing }, await getLongTimerLimit(session), 0, now)) {
       const acceptedDurationMs = getDuration(plan.timing, now);
-      await updateEntryReview(session, now, entry.id, { acceptedDurationMs });
+      await updateEntryReview(session, now, entry, { acceptedDurationMs });
     }
   });
 }
@@ -89,7 +89,7 @@ export function endEntryAt({ database }: Services, shown: Pick<Entry, 'id' | 'en
 /** Records that the entry's present length is intended. */
 export function acceptLongEntry({ database }: Services, entryId: string) {
   return database.write(async (session, now) => {
-    const acceptedDurationMs = getDuration(await requireEntry(session, entryId), now);
-    await updateEntryReview(session, now, entryId, { acceptedDurationMs });
+    const entry = await requireEntry(session, entryId);
+    await updateEntryReview(session, now, entry, { acceptedDurationMs: getDuration(entry, now) });
   });
 }

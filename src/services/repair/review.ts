@@ -36,8 +36,7 @@ export async function loadReview(services: Services): Promise<Review> {
   return services.database.read(async (session, now) => {
     const range = { start: addDays(now, -REVIEW_DAY_COUNT), end: now };
     const entries = await listEntriesInRange(session, range);
-    const entryIds = entries.map(({ id }) => id);
-    const reviews = await getEntryReviews(session, entryIds);
+    const reviews = await getEntryReviews(session, entries);
     const limitMs = await getLongTimerLimit(session);
 
     const items = conflicts.map((conflict): ReviewItem => ({
@@ -80,9 +79,13 @@ export function fixOverlap({ database }: Services, firstId: string, secondId: st
 /** Records that the overlap between two entries is intended. */
 export function acceptOverlap({ database }: Services, firstId: string, secondId: string) {
   return database.write(async (session, now) => {
-    const { acceptedOverlapIds } = await getEntryReview(session, secondId);
-    await updateEntryReview(session, now, secondId, {
-      acceptedOverlapIds: [...new Set([...acceptedOverlapIds, firstId])],
+    const first = await requireEntry(session, firstId);
+    const second = await requireEntry(session, secondId);
+    // A Health entry's review is not uploaded, so that entry must be the one that names the other.
+    const [reviewed, other] = first.source === 'health' ? [first, second] : [second, first];
+    const { acceptedOverlapIds } = await getEntryReview(session, reviewed);
+    await updateEntryReview(session, now, reviewed, {
+      acceptedOverlapIds: [...new Set([...acceptedOverlapIds, other.id])],
     });
   });
 }
