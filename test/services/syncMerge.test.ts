@@ -3,8 +3,12 @@ import { upsertRecords } from '../../src/db/repositories/records';
 import { getActivity } from '../../src/rules/catalog';
 import { CloudError } from '../../src/rules/sync/failures';
 import { deleteActivity } from '../../src/services/activities/lifecycle';
-import { restoreBackup, takeSnapshot } from '../../src/services/backups/restore';
-import { loadSnapshots, readSnapshot } from '../../src/services/backups/snapshots';
+import { restoreBackup } from '../../src/services/backups/restore';
+import {
+  loadSnapshots,
+  readSnapshot,
+  takeDailySnapshot,
+} from '../../src/services/backups/snapshots';
 import { deleteEntries, editEntry } from '../../src/services/entries';
 import { voidInvoice } from '../../src/services/invoices/lifecycle';
 import {
@@ -252,7 +256,7 @@ describe('undo and restored records', () => {
   });
 
   test('a restored backup reaches the other phone', async () => {
-    await takeSnapshot(first, 'daily');
+    await takeDailySnapshot(first);
     const [snapshot] = await loadSnapshots(first);
     await runAtTime(first, '09:00', deleteEntries, [entryId]);
     await addEntry(first, activityId, '07:00', '08:00');

@@ -2,8 +2,9 @@ import { and, not, sql } from 'drizzle-orm';
 import type { BackupRecord } from '../../rules/backupFormat';
 import { groupBy } from '../../rules/collections';
 import { RECORD_KINDS } from '../../rules/records/serialization';
+import type { RecordKind } from '../../types/records';
 import { RECORD_TABLES } from '../recordTables';
-import { isLive, isOneOf, type Session } from '../session';
+import { isLive, isOneOf, selectJson, type Session } from '../session';
 import { findRunningEntry, updateEntry } from './entries';
 import { selectRecords, upsertRecords } from './records';
 
@@ -32,6 +33,33 @@ export function createDatabaseSource(session: Session): RecordSource {
 }
 
 /**
+ * A stored record keeps its `updatedAt`, which the write path renews only if the content changes.
+ * Otherwise an unchanged record would win over another phone's pending edit.
+ */
+async function stampRecords(
+  session: Session,
+  kind: RecordKind,
+  items: BackupRecord[],
+  minUpdatedAt: number,
+) {
+  const table = RECORD_TABLES[kind];
+  const ids = items.map(({ record }) => record.id);
+  const storedStamps = new Map(
+    await selectJson<[string, number][]>(
+      session,
+      sql`SELECT json_group_array(json_array(id, updated_at)) FROM ${table}
+        WHERE ${isOneOf(table.id, ids)}`,
+    ),
+  );
+  return items.map(({ record }) => {
+    const insertStamp = record.deleted
+      ? record.updatedAt
+      : Math.max(minUpdatedAt, record.updatedAt);
+    return { ...record, updatedAt: storedStamps.get(record.id) ?? insertStamp };
+  });
+}
+
+/**
  * Makes the live records equal to those of `source`. Records that it lacks are soft-deleted. The
  * write path stamps updated records, and inserted ones are stamped no earlier than `minUpdatedAt`.
  */
@@ -49,11 +77,7 @@ export async function replaceAllRecords(
   const restoredIds = new Map(RECORD_KINDS.map(kind => [kind, [] as string[]]));
   await source(async batch => {
     for (const [kind, items] of groupBy(batch, item => item.kind)) {
-      const records = items.map(({ record }) =>
-        record.deleted
-          ? record
-          : { ...record, updatedAt: Math.max(minUpdatedAt, record.updatedAt) },
-      );
+      const records = await stampRecords(session, kind, items, minUpdatedAt);
       await upsertRecords(session, kind, records);
       restoredIds.get(kind)?.push(...records.map(record => record.id));
     }

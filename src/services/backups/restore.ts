@@ -1,7 +1,7 @@
 import { replaceAllRecords, type RecordSource } from '../../db/repositories/backups';
-import { createSnapshot } from '../../db/snapshots';
+import { deleteDatabase, listSnapshots, writeSnapshot } from '../../db/snapshots';
 import { createDamagedBackupError } from '../../rules/backupFormat';
-import type { SnapshotReason } from '../../rules/snapshots';
+import { formatSnapshotFileName, listDisplacedSnapshots } from '../../rules/snapshots';
 import type { RecordKind } from '../../types/records';
 import type { Interval } from '../../types/time';
 import type { Services } from '../context';
@@ -43,14 +43,31 @@ export async function summarizeBackup({ source }: Backup): Promise<BackupSummary
   return summary;
 }
 
-export function takeSnapshot({ database, devices }: Services, reason: SnapshotReason) {
-  return devices.backgroundTasks.runTask(() =>
-    database.read((session, now) => createSnapshot(session, devices.databaseFiles, reason, now)),
-  );
-}
-
-/** Replaces the data with `backup` in one tracked write, so that it syncs and can be undone. */
-export async function restoreBackup(services: Services, { source }: Backup) {
-  await takeSnapshot(services, 'restore');
-  return services.database.write((session, now) => replaceAllRecords(session, source, now));
+/**
+ * Replaces the data with `backup` in one tracked write, so that it syncs and can be undone. Only a
+ * successful restore displaces older snapshots, since one of them may be the backup itself.
+ */
+export function restoreBackup({ database, devices }: Services, { source }: Backup) {
+  const { backgroundTasks, clock, databaseFiles } = devices;
+  return backgroundTasks.runTask(async () => {
+    const displacedSnapshots = listDisplacedSnapshots(
+      await listSnapshots(databaseFiles),
+      'restore',
+    );
+    const snapshotName = formatSnapshotFileName('restore', clock.getTime());
+    await database.read(session => writeSnapshot(session, databaseFiles, snapshotName));
+    try {
+      const outcome = await database.write((session, now) =>
+        replaceAllRecords(session, source, now),
+      );
+      // The restore has committed, so a failed deletion must not be reported as its failure.
+      await Promise.allSettled(
+        displacedSnapshots.map(({ fileName }) => deleteDatabase(databaseFiles, fileName)),
+      );
+      return outcome;
+    } catch (error) {
+      await deleteDatabase(databaseFiles, snapshotName);
+      throw error;
+    }
+  });
 }

@@ -8,13 +8,14 @@ import {
   replaceAllRecords,
 } from '../../db/repositories/backups';
 import { updateSyncState } from '../../db/repositories/syncState';
-import { deleteDatabase, listSnapshots, moveDatabase } from '../../db/snapshots';
+import type { Session } from '../../db/session';
+import { createSnapshot, deleteDatabase, listSnapshots, moveDatabase } from '../../db/snapshots';
 import { toDateKey } from '../../rules/calendar';
 import { UserError } from '../../rules/errors';
 import type { Snapshot } from '../../rules/snapshots';
 import type { Devices } from '../../types/devices';
 import type { Services } from '../context';
-import { takeSnapshot, type Backup } from './restore';
+import type { Backup } from './restore';
 
 const WORKING_COPY_NAME = 'working-copy.sqlite';
 /** Most visits are a single tap, which a snapshot must not delay. */
@@ -60,10 +61,15 @@ async function promoteWorkingCopy({ databaseFiles, clock }: Devices) {
   await moveDatabase(databaseFiles, WORKING_COPY_NAME, DATABASE_FILE_NAME);
 }
 
-/** The snapshot includes its sync token, so later changes return from iCloud. */
+/** The unreadable file held the sync switch, which the user may have turned off. */
+function disableSync(session: Session, now: number) {
+  return updateSyncState(session, now, { isEnabled: false });
+}
+
+/** The snapshot includes its sync token, so later changes return from iCloud once sync is on. */
 export async function recoverFromSnapshot(devices: Devices, snapshot: Snapshot) {
   const database = await openWorkingCopy(devices, snapshot);
-  await database.close();
+  await database.writeUntracked(disableSync).finally(database.close);
   await promoteWorkingCopy(devices);
 }
 
@@ -74,8 +80,7 @@ export async function recoverFromBackup(devices: Devices, { source }: Backup) {
   try {
     await database.writeUntracked(async (session, now) => {
       await replaceAllRecords(session, source, 0);
-      // The unreadable file held the sync switch, which the user may have turned off.
-      await updateSyncState(session, now, { isEnabled: false });
+      await disableSync(session, now);
     });
   } finally {
     await database.close();
@@ -83,14 +88,16 @@ export async function recoverFromBackup(devices: Devices, { source }: Backup) {
   await promoteWorkingCopy(devices);
 }
 
-export async function takeDailySnapshot(services: Services) {
-  const today = toDateKey(services.devices.clock.getTime());
-  const snapshots = await loadSnapshots(services);
+export async function takeDailySnapshot({ database, devices }: Services) {
+  const today = toDateKey(devices.clock.getTime());
+  const snapshots = await loadSnapshots({ devices });
   const isDue = !snapshots.some(
     ({ reason, createdAt }) => reason === 'daily' && toDateKey(createdAt) === today,
   );
-  if (isDue && (await services.database.read(hasAnyActivity))) {
-    await takeSnapshot(services, 'daily');
+  if (isDue && (await database.read(hasAnyActivity))) {
+    await devices.backgroundTasks.runTask(() =>
+      database.read((session, now) => createSnapshot(session, devices.databaseFiles, 'daily', now)),
+    );
   }
 }
 
