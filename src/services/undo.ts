@@ -1,4 +1,10 @@
-import { hasLaterEdits, hasOrphanedEntries, listChangedTables, revertRecords } from '../db/journal';
+import {
+  hasLaterEdits,
+  hasNewlyInvoicedEntries,
+  hasOrphanedEntries,
+  listChangedTables,
+  revertRecords,
+} from '../db/journal';
 import { getRootMessage, UserError } from '../rules/errors';
 import type { Services } from './context';
 
@@ -8,7 +14,7 @@ const OUTDATED_MESSAGE = 'That can’t be undone any more, because things have c
 export function undoChange({ database }: Services, changeId: number) {
   return database.write(async session => {
     const tables = await listChangedTables(session, changeId);
-    if (tables.length === 0) {
+    if (tables.length === 0 || (await hasNewlyInvoicedEntries(session, changeId))) {
       throw new UserError(OUTDATED_MESSAGE);
     }
     for (const table of tables) {

@@ -12,11 +12,22 @@ export interface EntryDeletion {
   entryId?: string;
 }
 
+/** Restoring an entry that has since been imported again would count its time twice. */
+const IS_NOT_REIMPORTED = sql`NOT EXISTS (
+    SELECT 1 FROM entries AS copy INDEXED BY entries_by_external_id
+    WHERE copy.external_id = entries.external_id AND copy.deleted = 0)
+  AND NOT EXISTS (
+    SELECT 1 FROM entries AS copy
+    WHERE copy.deleted = 0 AND copy.source = 'import' AND copy.updated_at > entries.deleted_at
+      AND copy.activity_id = entries.activity_id AND copy.start_at = entries.start_at
+      AND copy.end_at = entries.end_at AND copy.note = entries.note)`;
+
 /** An entry that was deleted with its activity is restored with it, and is not listed. */
 function matchRestorableEntries(since: number): SQL {
   return sql`deleted_at > ${since} AND deleted = 1 AND end_at IS NOT NULL AND NOT EXISTS (
     SELECT 1 FROM activities
-    WHERE activities.id = entries.activity_id AND activities.deleted_at = entries.deleted_at)`;
+    WHERE activities.id = entries.activity_id AND activities.deleted_at = entries.deleted_at)
+    AND ${IS_NOT_REIMPORTED}`;
 }
 
 export async function listDeletedActivities(session: Session, since: number) {
@@ -67,6 +78,6 @@ export function listEntryIdsDeletedWith(
 ): Promise<string[]> {
   return selectEntryIds(
     session,
-    sql`deleted_at = ${deletedAt} AND deleted = 1 AND activity_id = ${id}`,
+    sql`deleted_at = ${deletedAt} AND deleted = 1 AND activity_id = ${id} AND ${IS_NOT_REIMPORTED}`,
   );
 }

@@ -71,6 +71,10 @@ export function restoreConflictVersion({ database }: Services, conflictId: strin
     if (isRunning(version) && running && running.id !== version.id) {
       throw new UserError('That version is still running. Stop your current timer first.');
     }
+    const [entry] = await listRecordsByIds(session, 'entry', [version.id]);
+    if (isRunning(version) && entry?.invoiceId) {
+      throw new UserError('This entry has been billed, so its timer can’t run again.');
+    }
     // Drizzle leaves the columns of undefined fields unchanged.
     await updateEntry(session, version.id, {
       ...version,
