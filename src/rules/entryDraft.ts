@@ -1,5 +1,5 @@
 import { ENTRY_ERRORS } from '../constants/entryErrors';
-import { MAX_NOTE_LENGTH } from '../constants/limits';
+import { MAX_NOTE_LENGTH, MIN_YEAR } from '../constants/limits';
 import { HOUR_MS, MINUTE_MS } from '../constants/time';
 import type { Entry, EntryTiming } from '../types/records';
 import type { Interval } from '../types/time';
@@ -31,6 +31,9 @@ export function validateEntryDraft(
   const timing = getDraftTiming(draft, original);
   if (draft.activityId === '') {
     errors.activityId = ENTRY_ERRORS.activityRequired;
+  }
+  if (new Date(timing.start).getFullYear() < MIN_YEAR && timing.start !== original?.start) {
+    errors.start = ENTRY_ERRORS.startTooEarly;
   }
   if (timing.end === null) {
     if (timing.start > now && timing.start !== original?.start) {

@@ -164,6 +164,7 @@ export function logEntry(
 ) {
   return database.write(async (session, now) => {
     const fields = { ...draft, end: draft.end ?? now };
+    assertValidDraft(fields, null, now);
     const id = await insertLoggedEntry(session, now, {
       ...fields,
       source: 'manual',

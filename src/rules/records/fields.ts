@@ -29,7 +29,14 @@ export const dateKeySchema = v.pipe(
   v.check(text => isIsoTimestamp(`${text}T00:00:00Z`), 'Expected a date as YYYY-MM-DD'),
 );
 
-export const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(200));
+const ID_PATTERN = /^[ -~]{1,200}$/;
+
+/** An id must pass through SQLite unchanged, and is used as the key of plain objects. */
+export const idSchema = v.pipe(
+  v.string(),
+  v.check(id => ID_PATTERN.test(id) && !(id in Object.prototype), 'Expected an id'),
+);
+
 export const integerSchema = v.pipe(v.number(), v.safeInteger());
 export const nonNegativeIntegerSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 export const rateSchema = v.pipe(nonNegativeIntegerSchema, v.maxValue(MAX_RATE_CENTS));

@@ -9,6 +9,22 @@ import { goalCodec, reminderCodec } from './goalCodecs';
 import { clientCodec, invoiceCodec } from './invoiceCodecs';
 import { placeCodec } from './placeCodec';
 
+/** Far below the depth at which SQLite's JSON functions fail. */
+const MAX_NESTING_DEPTH = 32;
+const NESTING_MESSAGE = `Expected at most ${MAX_NESTING_DEPTH} levels of nesting`;
+
+function hasValidDepth(value: unknown, depth = 0): boolean {
+  if (typeof value !== 'object' || value === null) {
+    return true;
+  }
+  return (
+    depth < MAX_NESTING_DEPTH &&
+    Object.values(value).every(member => hasValidDepth(member, depth + 1))
+  );
+}
+
+const settingValueSchema = v.pipe(v.unknown(), v.check(hasValidDepth, NESTING_MESSAGE));
+
 const CODECS: { [Kind in RecordKind]: RecordCodec<RecordsByKind[Kind]> } = {
   group: groupCodec,
   activity: activityCodec,
@@ -17,7 +33,7 @@ const CODECS: { [Kind in RecordKind]: RecordCodec<RecordsByKind[Kind]> } = {
   reminder: reminderCodec,
   client: clientCodec,
   invoice: invoiceCodec,
-  setting: { schema: v.object({ ...baseFields, value: v.unknown() }) },
+  setting: { schema: v.object({ ...baseFields, value: settingValueSchema }) },
   entry: entryCodec,
   conflict: conflictCodec,
 };
@@ -67,5 +83,8 @@ export function parseRecord<Kind extends RecordKind>(
     ([field]) => !(field in result.output),
   );
   const unknownFields = unknownEntries.length > 0 ? Object.fromEntries(unknownEntries) : null;
+  if (!hasValidDepth(unknownFields)) {
+    return { success: false, reason: `${kind}: ${NESTING_MESSAGE}` };
+  }
   return { success: true, record: { ...result.output, unknownFields } };
 }
