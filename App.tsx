@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DialogProvider } from './src/components/DialogProvider';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { layout } from './src/components/layout.styles';
 import { DevicesContext, ServicesContext } from './src/hooks/useServices';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -29,7 +30,9 @@ export function createApp(devices: Devices & DeviceViews, safeAreaMetrics: Metri
               <DialogProvider>
                 {state.status === 'ready' ? (
                   <ServicesContext value={state.services}>
-                    <RootNavigator />
+                    <ErrorBoundary>
+                      <RootNavigator />
+                    </ErrorBoundary>
                   </ServicesContext>
                 ) : (
                   <StartupScreen

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useRef } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
@@ -15,7 +16,8 @@ const LABEL_COLORS = {
 
 export interface ButtonProps {
   label: string;
-  onPress(): void;
+  /** Further presses are ignored until a returned promise settles. */
+  onPress(): unknown;
   variant?: keyof typeof LABEL_COLORS;
   icon?: LucideIcon;
   disabled?: boolean;
@@ -37,12 +39,27 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const iconColor = useTheme().colors[LABEL_COLORS[variant]];
+  // The second tap of a double tap can arrive before `isBusy` has rendered.
+  const isPending = useRef(false);
+
+  async function handlePress() {
+    if (isBusy || isPending.current) {
+      return;
+    }
+    isPending.current = true;
+    try {
+      await onPress();
+    } finally {
+      isPending.current = false;
+    }
+  }
+
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={() => !isBusy && onPress()}
+      onPress={handlePress}
       style={[styles.button, styles[variant], style]}
     >
       {isBusy ? (

@@ -24,6 +24,11 @@ export const BILLING_NOTICES: Record<BillingOutcome, BillingNotice> = {
   pending: { tone: 'info', message: 'Your purchase is pending. Pro unlocks once it’s approved.' },
   nothingToRestore: { tone: 'info', message: 'There is no active purchase to restore.' },
   unavailable: { tone: 'info', message: 'Purchases are unavailable in this version of Daystripe.' },
+  notSaved: {
+    tone: 'error',
+    message:
+      'Your purchase is safe, but it couldn’t be saved on this iPhone. Free some storage, then reopen Daystripe.',
+  },
   purchaseFailed: {
     tone: 'error',
     message: 'The purchase didn’t go through. Check your connection and try again.',

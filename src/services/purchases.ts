@@ -3,13 +3,21 @@ import type { Billing, Entitlement, Product } from '../types/billing';
 import type { Services } from './context';
 import { saveEntitlement } from './entitlement';
 
-export type PurchaseOutcome = 'unlocked' | 'cancelled' | 'pending';
-export type RestoreOutcome = 'unlocked' | 'nothingToRestore';
+/** `notSaved`: the store granted Pro, but the write failed. The entitlement worker retries it. */
+type GrantOutcome = 'unlocked' | 'notSaved';
+export type PurchaseOutcome = GrantOutcome | 'cancelled' | 'pending';
+export type RestoreOutcome = GrantOutcome | 'nothingToRestore';
 
-/** Returns true if `entitlement` gives Pro access. */
-async function applyEntitlement(services: Services, entitlement: Entitlement): Promise<boolean> {
-  await saveEntitlement(services, entitlement);
-  return hasProAccess(entitlement, services.devices.clock.getTime());
+/** Returns null if `entitlement` gives no Pro access. */
+async function applyEntitlement(
+  services: Services,
+  entitlement: Entitlement,
+): Promise<GrantOutcome | null> {
+  const outcome = await saveEntitlement(services, entitlement).then(
+    () => 'unlocked' as const,
+    () => 'notSaved' as const,
+  );
+  return hasProAccess(entitlement, services.devices.clock.getTime()) ? outcome : null;
 }
 
 /** Resolves to an empty list if purchases are unavailable. */
@@ -27,13 +35,12 @@ export async function purchaseProduct(
     return 'cancelled';
   }
   // A purchase that awaits approval, as with Ask to Buy, gives no access yet.
-  return (await applyEntitlement(services, entitlement)) ? 'unlocked' : 'pending';
+  return (await applyEntitlement(services, entitlement)) ?? 'pending';
 }
 
 export async function restorePurchases(
   services: Services,
   billing: Billing,
 ): Promise<RestoreOutcome> {
-  const isPro = await applyEntitlement(services, await billing.restore());
-  return isPro ? 'unlocked' : 'nothingToRestore';
+  return (await applyEntitlement(services, await billing.restore())) ?? 'nothingToRestore';
 }

@@ -120,7 +120,11 @@ function planReminders(input: PlannerInput): Candidate[] {
   const { reminders, catalog, now } = input;
   const days = [getPeriodBounds('day', now), ...listFuturePeriods('day', input)];
   return reminders.flatMap(reminder => {
-    const activity = reminder.activityId && catalog.activitiesById.get(reminder.activityId);
+    const activity = reminder.activityId && getActivity(catalog, reminder.activityId);
+    const body =
+      activity && !activity.archived
+        ? `Tap to start ${activity.path}.`
+        : 'Your reminder from Daystripe.';
     // One daily notification uses less of MAX_PENDING_COUNT than seven weekly ones.
     const isDaily = isEveryDay(reminder.weekdays);
     return days
@@ -137,7 +141,7 @@ function planReminders(input: PlannerInput): Candidate[] {
         kind: 'reminder',
         sourceId: reminder.id,
         title: reminder.title,
-        body: activity ? `Tap to start ${activity.path}.` : 'Your reminder from Daystripe.',
+        body,
         fireAt,
         expiresAt,
         repeat: isDaily ? 'daily' : 'weekly',
