@@ -4,6 +4,7 @@ import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
 import { deleteActivity } from '../../src/services/activities/lifecycle';
 import { createBackupFile } from '../../src/services/backups/backupFile';
 import { loadSnapshots } from '../../src/services/backups/snapshots';
+import { loadSyncSummary, setSyncEnabled } from '../../src/services/sync/controls';
 import { getButton, getTile, launchApp, openTab, pressButton, runAndFlush } from '../harness/app';
 import { addActivity, addEntry, listEntries } from '../harness/services';
 import { createPickedFile } from '../standIns/files';
@@ -33,7 +34,7 @@ async function pickBackup(text) {
 
 async function relaunchWithCorruptDatabase() {
   await app.terminate();
-  app.devices.databaseFiles.writeFile(DATABASE_FILE_NAME, 'corrupt '.repeat(1024));
+  app.devices.databaseFiles.writeFile(DATABASE_FILE_NAME, Buffer.from('corrupt '.repeat(1024)));
   app = await launchApp(app.devices);
 }
 
@@ -116,4 +117,15 @@ test('a database that will not open is replaced by a backup file', async () => {
   await pressButton('Replace my data');
 
   expect(getTile('Reading')).toHaveTextContent(/1h 00m today/);
+});
+
+test('sync stays off after recovery from a snapshot in which it was on', async () => {
+  await app.advanceTime(MINUTE_MS);
+  await runAndFlush(() => setSyncEnabled(app.services, false));
+  await relaunchWithCorruptDatabase();
+
+  await pressButton(/Daily snapshot/);
+  await pressButton('Replace my data');
+
+  expect(await loadSyncSummary(app.services)).toMatchObject({ isEnabled: false });
 });

@@ -4,8 +4,9 @@ import { loadSampleData } from '../../dev/sampleData/loadSampleData';
 import { selectRecords } from '../../src/db/repositories/records';
 import { RECORD_KINDS } from '../../src/rules/records/serialization';
 import { CURRENCY, WEEK_STARTS_ON } from '../../src/rules/settings';
-import { createBackupFile, openBackupFile } from '../../src/services/backups/backupFile';
+import { openBackupFile } from '../../src/services/backups/backupFile';
 import { restoreBackup } from '../../src/services/backups/restore';
+import { loadSnapshots, readSnapshot } from '../../src/services/backups/snapshots';
 import { deleteEntries, editEntry } from '../../src/services/entries';
 import { loadSetting, saveSetting } from '../../src/services/settings';
 import {
@@ -16,6 +17,8 @@ import {
   stopTimer,
 } from '../../src/services/timer';
 import { undoChange } from '../../src/services/undo';
+import { createBackupText, restoreText } from '../harness/backups';
+import { failCommits } from '../harness/fullDisk';
 import {
   addActivity,
   addEntry,
@@ -24,15 +27,6 @@ import {
   openTestServices,
   runAtTime,
 } from '../harness/services';
-import { createPickedFile } from '../standIns/files';
-
-async function createBackupText(services) {
-  return (await createBackupFile(services)).chunks.join('');
-}
-
-async function restoreText(services, text) {
-  return restoreBackup(services, await openBackupFile(createPickedFile('backup.jsonl', text)));
-}
 
 /** Lists every record without `updatedAt`, which a restore renews. */
 function listAllRecords({ database }) {
@@ -139,6 +133,35 @@ describe('with one entry', () => {
     expect(await listAllRecords(services)).toEqual(expectedRecords);
   });
 
+  describe('after four restores', () => {
+    beforeEach(async () => {
+      const text = await createBackupText(services);
+      for (const time of ['15:00', '16:00', '17:00', '18:00']) {
+        await runAtTime(services, time, restoreText, text);
+      }
+    });
+
+    test('the three latest snapshots are kept', async () => {
+      const snapshots = await loadSnapshots(services);
+
+      expect(snapshots.map(({ createdAt }) => new Date(createdAt).getHours())).toEqual([
+        18, 17, 16,
+      ]);
+    });
+
+    test('a failed restore of the oldest snapshot displaces none', async () => {
+      const snapshots = await loadSnapshots(services);
+
+      const restore = readSnapshot(services.devices, snapshots.at(-1), backup => {
+        failCommits(services.devices);
+        return runAtTime(services, '19:00', restoreBackup, backup);
+      });
+
+      await expect(restore).rejects.toThrow('disk is full');
+      expect(await loadSnapshots(services)).toEqual(snapshots);
+    });
+  });
+
   test('CRLF line ends and blank lines are accepted', async () => {
     const target = await openTestServices();
 
@@ -160,6 +183,16 @@ describe('with one entry', () => {
       'Line 3 holds an invalid entry',
     ],
     ['a newer version', text => text.replace('"version":1', '"version":2'), 'newer version'],
+    [
+      'a deeply nested field',
+      text => text.replace('"name"', `"extra":${'['.repeat(1100)}${']'.repeat(1100)},"name"`),
+      'Line 2 holds an invalid activity',
+    ],
+    [
+      'the id "constructor"',
+      text => text.replaceAll(activityId, 'constructor'),
+      'Line 2 holds an invalid activity',
+    ],
     ['no content', () => '', 'isn’t a Daystripe backup'],
   ])(
     'a backup with %s is refused and changes nothing',

@@ -66,6 +66,20 @@ function assertNotesSurvive(phone: SimulatedPhone, entry: EntrySnapshot, writes:
   }
 }
 
+/** Each query returns the rows in which data that triggers derive differs from its source. */
+const DERIVED_DATA_CHECKS = {
+  entry_rollups: `SELECT activity_id FROM (
+      SELECT activity_id, duration_ms FROM entry_rollups
+      UNION ALL
+      SELECT activity_id, start_at + paused_ms - end_at FROM entries WHERE deleted = 0
+    ) GROUP BY activity_id HAVING sum(duration_ms) <> 0`,
+  folded_notes: `SELECT id FROM entries
+    WHERE (note GLOB '*é*') <> (id IN (SELECT entry_id FROM folded_notes))`,
+  invoice_id: `SELECT id FROM entries WHERE invoice_id IS NOT (
+    SELECT min(invoices.id) FROM invoices, json_each(entry_ids)
+    WHERE value = entries.id AND voided_at IS NULL AND invoices.deleted = 0)`,
+};
+
 /** Throws unless the phones, all fully synced, satisfy every invariant. */
 export async function assertInvariants(
   phones: SimulatedPhone[],
@@ -84,6 +98,10 @@ export async function assertInvariants(
       'SELECT id FROM entries NOT INDEXED WHERE end_at IS NULL AND deleted = 0',
     );
     assert.ok(runningRows.length <= 1, `${runningRows.length} timers are running`);
+
+    for (const [name, query] of Object.entries(DERIVED_DATA_CHECKS)) {
+      assert.deepEqual(phone.inspectRows(query), [], `${name} differs from its source`);
+    }
 
     const entries = listEntrySnapshots(phone);
     for (const [id, writes] of groupBy(userWrites, write => write.id)) {

@@ -1,4 +1,7 @@
 import type { PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import { LIFETIME_ENTITLEMENT } from '../../dev/localBilling';
+import type { BackupRecord } from '../../src/rules/backupFormat';
+import { saveEntitlement } from '../../src/services/entitlement';
 import { openServices } from '../../src/services/runtime';
 import type { SqlConnection, SqlValue } from '../../src/types/sql';
 import { createStandInDevices } from '../standIns/devices';
@@ -7,6 +10,7 @@ export const CRASH_MESSAGE = 'Simulated crash';
 
 /** A schedule runs inside one transaction, so the app's own transactions become savepoints. */
 const NESTED_STATEMENTS: Record<string, string[]> = {
+  BEGIN: ['SAVEPOINT app'],
   'BEGIN IMMEDIATE': ['SAVEPOINT app'],
   COMMIT: ['RELEASE app'],
   ROLLBACK: ['ROLLBACK TO app', 'RELEASE app'],
@@ -42,7 +46,7 @@ export async function openSimulatedPhone(sqlite3: Sqlite3Static) {
     if (!nestedStatements) {
       return runCachedStatement(sql, params);
     }
-    isInTransaction = sql === 'BEGIN IMMEDIATE';
+    isInTransaction = sql.startsWith('BEGIN');
     return nestedStatements.flatMap(statement => runCachedStatement(statement));
   }
 
@@ -63,6 +67,7 @@ export async function openSimulatedPhone(sqlite3: Sqlite3Static) {
   const devices = createStandInDevices(sqlite3, 0);
   devices.databaseFiles.open = async () => connection;
   const services = await openServices(devices);
+  await saveEntitlement(services, LIFETIME_ENTITLEMENT);
   database.exec('BEGIN');
 
   return {
@@ -70,6 +75,7 @@ export async function openSimulatedPhone(sqlite3: Sqlite3Static) {
     devices,
     clockSkewMs: 0,
     lastChangeId: null as number | null,
+    backupRecords: [] as BackupRecord[],
     isSyncing: false,
     countStep,
     scheduleCrash(stepCount: number) {

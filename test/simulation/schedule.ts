@@ -126,7 +126,7 @@ export async function runSchedule(phones: SimulatedPhone[], seed: number) {
   server.maxRequestSize = random.pickItem([3, 400]);
   server.shouldReject = () => drawFault(0.04);
   for (const phone of phones) {
-    Object.assign(phone, { clockSkewMs: 0, lastChangeId: null });
+    Object.assign(phone, { clockSkewMs: 0, lastChangeId: null, backupRecords: [] });
     phone.devices.connectivity.setConnected(true);
     phone.devices.cloud.server = server;
     phone.devices.cloud.beforeRequest = method => interleaveEvents(phone, method);

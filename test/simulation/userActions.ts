@@ -2,11 +2,15 @@
 import type { Random } from '../../dev/sampleData/random';
 import { MINUTE_MS } from '../../src/constants/time';
 import type { WriteResult } from '../../src/db/database';
+import { createDatabaseSource, replaceAllRecords } from '../../src/db/repositories/backups';
 import { floorToSecond } from '../../src/rules/calendar';
 import { CURRENCY } from '../../src/rules/settings';
 import { deleteActivity } from '../../src/services/activities/lifecycle';
 import { saveActivity } from '../../src/services/activities/saveActivity';
 import { deleteEntries, editEntry, logEntry } from '../../src/services/entries';
+import { loadInvoiceBuilder } from '../../src/services/invoices/builder';
+import { issueInvoice, voidInvoice } from '../../src/services/invoices/lifecycle';
+import { splitEntry } from '../../src/services/repair/splitMerge';
 import { saveSetting } from '../../src/services/settings';
 import { dismissConflict, restoreConflictVersion } from '../../src/services/sync/conflicts';
 import {
@@ -28,7 +32,7 @@ function pickId(phone: SimulatedPhone, random: Random, table: string): string {
 }
 
 function generateText(random: Random): string {
-  return `Text ${random.nextInteger(1, 9999)}`;
+  return `Café ${random.nextInteger(1, 9999)}`;
 }
 
 const startRandomTimer: UserAction = (phone, random) =>
@@ -45,12 +49,44 @@ export const logRandomEntry: UserAction = (phone, random) => {
 };
 
 export const createRandomActivity: UserAction = ({ services }, random) =>
-  saveActivity(services, { name: generateText(random) });
+  saveActivity(services, { name: generateText(random), hourlyRate: '32.25' });
+
+const issueRandomInvoice: UserAction = async ({ services }) => {
+  const { draft } = await loadInvoiceBuilder(services);
+  return issueInvoice(services, { ...draft, activityIds: [], clientName: 'Example Ltd' });
+};
+
+const splitRandomEntry: UserAction = (phone, random) => {
+  const entryId = pickId(phone, random, 'entries');
+  const [row] = phone.inspectRows('SELECT start_at FROM entries WHERE id = ?', [entryId]);
+  return splitEntry(phone.services, entryId, Number(row?.[0]) + MINUTE_MS / 2);
+};
+
+/** Saves a backup, or restores the saved one. SQLite cannot snapshot a simulated phone. */
+const saveOrRestoreBackup: UserAction = async phone => {
+  const { database } = phone.services;
+  const { backupRecords } = phone;
+  if (backupRecords.length > 0) {
+    return database.write((session, now) =>
+      replaceAllRecords(session, handleBatch => handleBatch(backupRecords), now),
+    );
+  }
+  await database.read(session =>
+    createDatabaseSource(session)(async batch => {
+      backupRecords.push(...batch);
+    }),
+  );
+  return { result: null, changeId: null };
+};
 
 /** An action that is listed several times is picked more often. */
 export const USER_ACTIONS: UserAction[] = [
   ...Array<UserAction>(4).fill(startRandomTimer),
   ...Array<UserAction>(3).fill(editRandomNote),
+  ...Array<UserAction>(2).fill(saveOrRestoreBackup),
+  issueRandomInvoice,
+  splitRandomEntry,
+  (phone, random) => voidInvoice(phone.services, pickId(phone, random, 'invoices')),
   logRandomEntry,
   createRandomActivity,
   ({ services }) => stopTimer(services),

@@ -7,7 +7,7 @@ export interface MemoryDatabaseFiles extends DatabaseFiles {
   /** Runs before each statement. Throwing from it fails that statement. */
   beforeQuery?(sql: string): void;
   /** Replaces a file's content, for example to corrupt it. */
-  writeFile(fileName: string, text: string): void;
+  writeFile(fileName: string, bytes: Uint8Array): void;
 }
 
 /** Real SQLite files in the WebAssembly module's in-memory file system. They survive a reopen. */
@@ -49,12 +49,12 @@ export function createMemoryDatabaseFiles(sqlite3: Sqlite3Static): MemoryDatabas
     async deleteFile(fileName) {
       pathsByName.delete(fileName);
     },
-    writeFile(fileName, text) {
-      const [pointer, byteCount] = sqlite3.wasm.allocCString(text, true);
-      sqlite3.capi.sqlite3_js_posix_create_file(
-        getPath(fileName),
-        sqlite3.wasm.heap8u().slice(pointer, pointer + byteCount),
-      );
+    writeFile(fileName, bytes) {
+      // The library refuses an array from Jest's realm, so the bytes pass through its heap.
+      const pointer = sqlite3.wasm.alloc(bytes.length);
+      const heapBytes = sqlite3.wasm.heap8u().subarray(pointer, pointer + bytes.length);
+      heapBytes.set(bytes);
+      sqlite3.capi.sqlite3_js_posix_create_file(getPath(fileName), heapBytes.slice());
       sqlite3.wasm.dealloc(pointer);
     },
   };

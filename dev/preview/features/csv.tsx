@@ -1,9 +1,10 @@
+import { DatabasePanel } from '../DatabasePanel';
 import { downloadSharer, fileInputPicker } from '../files';
-import type { PreviewContext, PanelProps } from '../panelControls';
+import type { PreviewContext } from '../panelControls';
 
 export function createCsvPreview(_context: PreviewContext) {
   return {
     devices: { filePicker: fileInputPicker, fileSharer: downloadSharer },
-    Panel: (_props: PanelProps) => null,
+    Panel: DatabasePanel,
   };
 }
