@@ -1,5 +1,4 @@
 import { useSyncExternalStore } from 'react';
-import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -26,7 +25,6 @@ export function createApp(devices: Devices & DeviceViews, safeAreaMetrics: Metri
         <SafeAreaProvider initialMetrics={safeAreaMetrics}>
           <Provider store={store}>
             <DevicesContext value={devices}>
-              <StatusBar barStyle="light-content" />
               <DialogProvider>
                 {state.status === 'ready' ? (
                   <ServicesContext value={state.services}>

@@ -27,6 +27,7 @@ import {
   openTestServices,
   runAtTime,
 } from '../harness/services';
+import { parseTime } from '../harness/time';
 
 /** Lists every record without `updatedAt`, which a restore renews. */
 function listAllRecords({ database }) {
@@ -100,11 +101,11 @@ describe('with one entry', () => {
     expect(await createBackupText(services)).not.toContain('lifetime');
   });
 
-  test('a running entry in the backup replaces the local one', async () => {
+  test('a running entry in a recent backup replaces the local one', async () => {
     await startTimer(services, activityId);
     const text = await createBackupText(services);
     const expectedIds = (await listEntries(services)).map(entry => entry.id);
-    await runAtTime(services, '15:00', startTimer, await addActivity(services, 'Writing'));
+    await runAtTime(services, '14:10', startTimer, await addActivity(services, 'Writing'));
 
     await restoreText(services, text);
 
@@ -112,6 +113,37 @@ describe('with one entry', () => {
       { id: expectedIds[0] },
       { id: expectedIds[1], end: null },
     ]);
+  });
+
+  describe('a timer that ran in an old backup', () => {
+    let text;
+
+    beforeEach(async () => {
+      await startTimer(services, activityId);
+      text = await runAtTime(services, '14:30', createBackupText);
+    });
+
+    test('ends when the backup was made', async () => {
+      await runAtTime(services, '15:00', stopTimer);
+
+      await runAtTime(services, '2027-01-14 09:00', restoreText, text);
+
+      expect((await listEntries(services)).at(-1).end).toBe(parseTime('14:30'));
+    });
+
+    test('keeps running if it still runs on this phone', async () => {
+      await runAtTime(services, '16:00', restoreText, text);
+
+      expect((await listEntries(services)).at(-1).end).toBeNull();
+    });
+
+    test('is removed by undoing the restore', async () => {
+      const target = await openTestServices('16:00');
+
+      await undoChange(target, (await restoreText(target, text)).changeId);
+
+      expect(await listEntries(target)).toEqual([]);
+    });
   });
 
   test('a setting with a string value is restored', async () => {

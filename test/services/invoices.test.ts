@@ -135,10 +135,10 @@ describe('billing time once', () => {
     });
   });
 
-  test('undoing an earlier edit leaves the entry billed', async () => {
+  test('undoing an earlier edit is refused and leaves the entry billed', async () => {
     const { changeId } = await editEntry(services, entryId, { note: 'Logo' });
     await addInvoice(services);
-    await undoChange(services, changeId);
+    await expect(undoChange(services, changeId)).rejects.toThrow('can’t be undone');
     expect((await loadUnbilledTotal(services)).amountCents).toBe(0);
   });
 

@@ -4,7 +4,6 @@ import {
   baseFields,
   colorSchema,
   idSchema,
-  integerSchema,
   rateSchema,
   timestampSchema,
   toIsoString,
@@ -12,8 +11,11 @@ import {
   type RecordCodec,
 } from './fields';
 
+/** Unbounded, because a new record takes the highest stored value plus one. */
+const sortOrderSchema = v.pipe(v.number(), v.integer());
+
 export const groupCodec: RecordCodec<Group> = {
-  schema: v.object({ ...baseFields, name: v.string(), sortOrder: integerSchema }),
+  schema: v.object({ ...baseFields, name: v.string(), sortOrder: sortOrderSchema }),
 };
 
 export const activityCodec: RecordCodec<Activity> = {
@@ -26,7 +28,7 @@ export const activityCodec: RecordCodec<Activity> = {
     parentId: v.nullable(idSchema),
     hourlyRateCents: v.nullable(rateSchema),
     archived: v.boolean(),
-    sortOrder: integerSchema,
+    sortOrder: sortOrderSchema,
     createdAt: timestampSchema,
     deletedAt: v.nullish(timestampSchema, null),
   }),

@@ -1,4 +1,7 @@
+import { CONTINUE_WINDOW_MS } from '../../constants/limits';
 import { replaceAllRecords, type RecordSource } from '../../db/repositories/backups';
+import { findRunningEntry } from '../../db/repositories/entries';
+import type { Session } from '../../db/session';
 import { deleteDatabase, listSnapshots, writeSnapshot } from '../../db/snapshots';
 import { createDamagedBackupError } from '../../rules/backupFormat';
 import { formatSnapshotFileName, listDisplacedSnapshots } from '../../rules/snapshots';
@@ -6,6 +9,7 @@ import type { RecordKind } from '../../types/records';
 import type { Interval } from '../../types/time';
 import type { Services } from '../context';
 import { yieldToEventLoop } from '../eventLoop';
+import { stopRunningEntry } from '../timer';
 
 /** A backup file or a snapshot. */
 export interface Backup {
@@ -44,10 +48,23 @@ export async function summarizeBackup({ source }: Backup): Promise<BackupSummary
 }
 
 /**
+ * A timer that ran in an old backup ends when the backup was made, unless it still runs on this
+ * phone. Otherwise it would count all the time since.
+ */
+async function applyBackup(session: Session, now: number, { source, createdAt }: Backup) {
+  const previousRunning = await findRunningEntry(session);
+  await replaceAllRecords(session, source, now);
+  const running = await findRunningEntry(session);
+  if (running?.id !== previousRunning?.id && now - createdAt >= CONTINUE_WINDOW_MS) {
+    await stopRunningEntry(session, createdAt);
+  }
+}
+
+/**
  * Replaces the data with `backup` in one tracked write, so that it syncs and can be undone. Only a
  * successful restore displaces older snapshots, since one of them may be the backup itself.
  */
-export function restoreBackup({ database, devices }: Services, { source }: Backup) {
+export function restoreBackup({ database, devices }: Services, backup: Backup) {
   const { backgroundTasks, clock, databaseFiles } = devices;
   return backgroundTasks.runTask(async () => {
     const displacedSnapshots = listDisplacedSnapshots(
@@ -57,9 +74,7 @@ export function restoreBackup({ database, devices }: Services, { source }: Backu
     const snapshotName = formatSnapshotFileName('restore', clock.getTime());
     await database.read(session => writeSnapshot(session, databaseFiles, snapshotName));
     try {
-      const outcome = await database.write((session, now) =>
-        replaceAllRecords(session, source, now),
-      );
+      const outcome = await database.write((session, now) => applyBackup(session, now, backup));
       // The restore has committed, so a failed deletion must not be reported as its failure.
       await Promise.allSettled(
         displacedSnapshots.map(({ fileName }) => deleteDatabase(databaseFiles, fileName)),

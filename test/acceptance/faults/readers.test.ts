@@ -54,7 +54,7 @@ async function assertUsable({ services }) {
 }
 
 /** `readInput` resolves to true if it accepted its input. It may also refuse with a UserError. */
-async function runSeeds(readerName, readInput) {
+async function expectInputsHandled(readerName, readInput) {
   let acceptedCount = 0;
   for (let seed = FIRST_SEED; seed < FIRST_SEED + INPUT_COUNT; seed++) {
     phone.resetDatabase();
@@ -87,7 +87,7 @@ async function readBackup(text) {
 test('a mutated CSV file is imported or refused with a message', async () => {
   const texts = Object.keys(expectedByCsvFileName).map(readCsvFixture);
 
-  await runSeeds('CSV', async random => {
+  await expectInputsHandled('CSV', async random => {
     const text = mutateText(random.pickItem(texts), random);
     await importFile(phone.services, createPickedFile('history.csv', text));
     return true;
@@ -97,7 +97,7 @@ test('a mutated CSV file is imported or refused with a message', async () => {
 test('a mutated backup is restored or refused with a message', async () => {
   const lines = backupText.trim().split('\n');
 
-  await runSeeds('backup', async random => {
+  await expectInputsHandled('backup', async random => {
     const line = random.pickItem(lines);
     const mutateLine = random.pickItem([mutateText, mutateJson, mutateJson]);
     await readBackup(backupText.replace(line, () => mutateLine(line, random)));
@@ -106,7 +106,7 @@ test('a mutated backup is restored or refused with a message', async () => {
 });
 
 test('a mutated iCloud record is merged or quarantined, and sync continues', async () => {
-  await runSeeds('sync', async random => {
+  await expectInputsHandled('sync', async random => {
     const server = createCloudServer();
     server.createZone();
     cloudRecords.forEach(record => server.putRecord(record.key, record.payload));
