@@ -63,7 +63,8 @@ test('a killed tab keeps every confirmed write, and all or none of any other', a
   await runPanelAction(page, 'Load three months');
   const backupEntryCount = await countEntries(page);
   await downloadBackup(page, backupPath);
-  await page.reload();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Track');
 
   // Each opens its screen. `button` starts the write, and `confirmation` reports its success.
   const preparations = [

@@ -72,7 +72,7 @@ export function restoreBackup({ database, devices }: Services, backup: Backup) {
       'restore',
     );
     const snapshotName = formatSnapshotFileName('restore', clock.getTime());
-    await database.read(session => writeSnapshot(session, databaseFiles, snapshotName));
+    await database.readConcurrently(session => writeSnapshot(session, databaseFiles, snapshotName));
     try {
       const outcome = await database.write((session, now) => applyBackup(session, now, backup));
       // The restore has committed, so a failed deletion must not be reported as its failure.

@@ -96,7 +96,9 @@ export async function takeDailySnapshot({ database, devices }: Services) {
   );
   if (isDue && (await database.read(hasAnyActivity))) {
     await devices.backgroundTasks.runTask(() =>
-      database.read((session, now) => createSnapshot(session, devices.databaseFiles, 'daily', now)),
+      database.readConcurrently((session, now) =>
+        createSnapshot(session, devices.databaseFiles, 'daily', now),
+      ),
     );
   }
 }

@@ -1,5 +1,6 @@
 // Jest fails a test during which a promise rejection goes unhandled.
 import { SECOND_MS } from '../../../src/constants/time';
+import { hasUnfoldedNotes } from '../../../src/db/repositories/search';
 import { FREE_ENTITLEMENT } from '../../../src/rules/pro';
 import { loadSnapshots, startSnapshotWorker } from '../../../src/services/backups/snapshots';
 import { loadEntitlementState } from '../../../src/services/entitlement';
@@ -7,6 +8,7 @@ import { startEntitlementWorker } from '../../../src/services/entitlementWorker'
 import { startExtensionsWorker } from '../../../src/services/extensions/extensionsWorker';
 import { startNotificationWorker } from '../../../src/services/notifications/worker';
 import { startRegionWorker } from '../../../src/services/regionWorker';
+import { startSearchIndexWorker } from '../../../src/services/repair/searchIndexWorker';
 import { loadSyncSummary, startSyncWorker } from '../../../src/services/sync/controls';
 import { runCleanups } from '../../harness/cleanup';
 import { failAfterStatements } from '../../harness/fullDisk';
@@ -23,6 +25,7 @@ const WORKER_CASES = [
   ['sync', startSyncWorker, async services => (await loadSyncSummary(services)).pendingCount === 0],
   ['extensions', startExtensionsWorker, ({ devices }) => devices.extensions.refreshCount > 0],
   ['region', startRegionWorker, ({ devices }) => devices.regionMonitor.getRegions().length === 1],
+  ['search index', startSearchIndexWorker, async ({ database }) => !(await database.read(hasUnfoldedNotes))],
   ['snapshot', startSnapshotWorker, async services => (await loadSnapshots(services)).length === 1],
 ];
 
@@ -47,6 +50,7 @@ test.each(WORKER_CASES)(
       services.devices.regionMonitor.requestPermission();
       const endFault = failAfterStatements(services.devices, statementCount);
       const stopWorker = startWorker(services);
+      services.database.announceChange('environment');
       await jest.advanceTimersByTimeAsync(RUN_DURATION_MS);
       hasFailed = endFault();
 
