@@ -4,8 +4,20 @@ import { runQuery } from '../../test/standIns/wasmQuery';
 
 const TRANSACTION_POLL_INTERVAL_MS = 10;
 
+/** After a reload, the previous page's worker can outlive its page and still hold the files. */
+function acquireFileLock(): Promise<void> {
+  return new Promise(resolve =>
+    navigator.locks.request('daystripe-database', () => {
+      resolve();
+      // The lock is held until this worker exits.
+      return new Promise(() => {});
+    }),
+  );
+}
+
 async function createHandlers() {
   const sqlite3 = await sqlite3InitModule();
+  await acquireFileLock();
   const pool = await sqlite3.installOpfsSAHPoolVfs({ initialCapacity: 32 });
   const databases = new Map<string, Database>();
 
