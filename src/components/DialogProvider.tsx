@@ -13,6 +13,9 @@ import { Button } from './Button';
 import { useStyles } from './DialogProvider.styles';
 import { layout } from './layout.styles';
 
+/** A title can hold an activity's name, whose words must fit the card's width. */
+const MAX_TITLE_FONT_SCALE = 1.6;
+
 interface PendingDialog extends DialogRequest<unknown> {
   resolve(value: unknown): void;
 }
@@ -55,7 +58,11 @@ export function DialogProvider({ children }: { children: ReactNode }) {
         >
           <View style={styles.card}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-              <AppText role="heading" variant="heading">
+              <AppText
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              >
                 {dialog.title}
               </AppText>
               {dialog.message !== undefined && <AppText color="muted">{dialog.message}</AppText>}

@@ -1,5 +1,7 @@
+import { expect } from '@playwright/test';
+
 /** Runs in the page, so it is self-contained. Returns one message per layout fault. */
-export function findLayoutFaults() {
+function findLayoutFaults() {
   const MIN_TARGET_SIZE = 44;
   const MIN_SCROLL_VIEW_HEIGHT = window.innerHeight * 0.3;
   const TOLERANCE = 1;
@@ -69,4 +71,9 @@ export function findLayoutFaults() {
       .filter(hasFault)
       .map(element => `"${(element.ariaLabel ?? element.textContent).slice(0, 50)}" ${message}`),
   );
+}
+
+/** Retries, because a list or a chart needs a frame to follow its container. */
+export function expectNoLayoutFault(page, screenName) {
+  return expect.poll(() => page.evaluate(findLayoutFaults), screenName).toEqual([]);
 }

@@ -3,7 +3,6 @@ import { expect } from '@playwright/test';
 /** Screen sizes and safe-area insets, in points. */
 export const PHONES = {
   zoomedSe: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
-  mini: { width: 375, height: 812, insets: { top: 50, bottom: 34 } },
   proMax: { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
 };
 

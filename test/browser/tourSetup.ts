@@ -11,7 +11,7 @@ export async function openPhone(page, phone) {
 
 /** Airplane mode shows the sync banner, and saves the time that the upload would take. */
 export async function loadTourData(page) {
-  for (const label of ['Airplane mode', 'Grant Pro', 'Load three months']) {
+  for (const label of ['Airplane mode', 'Grant Pro', 'Load three months', 'Use long names']) {
     await runHiddenPanelAction(page, label);
   }
 }

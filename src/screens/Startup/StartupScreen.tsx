@@ -14,7 +14,7 @@ const EXPLANATIONS = {
   },
   unreadable: {
     title: 'Your data couldn’t be opened',
-    hint: 'Nothing has been changed or deleted. Check that your iPhone has free storage, then try again.',
+    hint: 'Nothing has been changed or deleted. Check that your iPhone has free storage, then try again. If that doesn’t help, restore a copy below.',
   },
 };
 
