@@ -10,6 +10,7 @@ import { createSyncPreview } from './features/sync';
 import { createExtensionsPreview } from './features/extensions';
 import { createInvoicesPreview } from './features/invoices';
 import { createAutomationPreview } from './features/automation';
+import { followColorScheme } from './colorScheme';
 import { loadFontScale, simulateFontScale } from './fontScale';
 import { disableHiddenViews } from './hiddenViews';
 
@@ -23,6 +24,7 @@ const appRoot = createRoot(appElement);
 function startPreview() {
   suppressClicksAfterDrag();
   disableHiddenViews(appElement);
+  followColorScheme();
   simulateFontScale(Number(loadFontScale()));
   const context = {
     clock: { getTime: () => Date.now() },

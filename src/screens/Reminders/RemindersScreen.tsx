@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { ActivityIcon, IconSquare } from '../../components/ActivityIcon';
 import { AdaptiveRow } from '../../components/AdaptiveRow';
@@ -80,7 +81,7 @@ export function RemindersScreen() {
   const { data, error } = useQuery(loadReminders);
   const addAction = {
     label: 'Add a reminder',
-    icon: Plus,
+    icon: isPro ? Plus : Lock,
     onPress: () => runIfPro('reminders', () => navigation.navigate('ReminderEditor', {})),
   };
 
