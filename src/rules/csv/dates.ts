@@ -1,4 +1,5 @@
 // Dates are parsed field by field, because Hermes's `Date` parser rolls 30 February over.
+import { MIN_YEAR } from '../../constants/limits';
 import { DAY_MS } from '../../constants/time';
 import type { DateOrder } from '../../types/csv';
 import { getPreferredLanguages } from '../locale';
@@ -7,7 +8,6 @@ import { normalizeSearchText } from '../text';
 /** The wall-clock midnight that a date means in each field order, or null where it is invalid. */
 export type DateCandidates = Record<DateOrder, number | null>;
 
-const MIN_YEAR = 1970;
 /** Day 0 of a spreadsheet's serial dates. */
 export const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 
