@@ -9,6 +9,7 @@ import { getPeriodBounds, splitIntoPeriods } from '../../src/rules/calendar';
 import { getDuration, getSegments } from '../../src/rules/entryTiming';
 import { clipIntervals, containsInstant, sumLengths } from '../../src/rules/intervals';
 import { calculateEarnings } from '../../src/rules/money';
+import { loadTimelineDay } from '../../src/services/timeline';
 import { continueLastEntry, startTimer, stopTimer } from '../../src/services/timer';
 import { undoChange } from '../../src/services/undo';
 import { addActivity, openTestServices, runAtTime } from '../harness/services';
@@ -155,6 +156,13 @@ describe('against a count of quarter hours', () => {
             countQuarterHours(quarterHours, ...period),
           );
         }
+        const dayKey = getPeriodKey(new Date(center), 'day');
+        const dayQuarterHours = quarterHours.filter(
+          ({ date }) => getPeriodKey(date, 'day') === dayKey,
+        );
+        expect((await loadTimelineDay(services, center)).totalMs).toBe(
+          dayQuarterHours.length * QUARTER_HOUR_MS,
+        );
       }),
       { seed: center, numRuns: 10, unbiased: true },
     );

@@ -1,4 +1,4 @@
-export const FULL_DISK_MESSAGE = 'SQLITE_FULL: database or disk is full';
+const FULL_DISK_MESSAGE = 'SQLITE_FULL: database or disk is full';
 
 /**
  * Lets `statementCount` statements succeed, and fails every later one but ROLLBACK. The returned

@@ -1,4 +1,4 @@
-export const TEST_DATE = '2027-01-07';
+const TEST_DATE = '2027-01-07';
 
 /** Sets the phone's time zone until the end of the test. The default is UTC. */
 export function setTimeZone(timeZone) {

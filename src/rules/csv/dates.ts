@@ -58,7 +58,7 @@ function buildDate(yearText: string, monthText: string, dayText: string): number
   return isValid ? date : null;
 }
 
-export function toUnambiguousDate(date: number | null): DateCandidates {
+function toUnambiguousDate(date: number | null): DateCandidates {
   return { dayFirst: date, monthFirst: date, yearFirst: date };
 }
 

@@ -8,7 +8,7 @@ import { buildStyleSheet } from './styleSheet';
 const MAX_FILE_NAME_LENGTH = 60;
 
 /** Replaces the characters that a file system or a file URL reserves. */
-export function sanitizeFileName(name: string): string {
+function sanitizeFileName(name: string): string {
   // eslint-disable-next-line no-control-regex
   const safeName = name.replace(/[\\/:*?"<>|#%\u0000-\u001f]+/g, '-');
   return Array.from(safeName).slice(0, MAX_FILE_NAME_LENGTH).join('');
