@@ -156,6 +156,7 @@ describe('against a count of quarter hours', () => {
             countQuarterHours(quarterHours, ...period),
           );
         }
+        services.devices.clock.setTime(now);
         const dayKey = getPeriodKey(new Date(center), 'day');
         const dayQuarterHours = quarterHours.filter(
           ({ date }) => getPeriodKey(date, 'day') === dayKey,
