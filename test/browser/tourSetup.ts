@@ -1,5 +1,5 @@
 import { emulatePhone, runHiddenPanelAction } from './phone';
-import { getButton } from './preview';
+import { getButton, openTab } from './preview';
 
 /** Opens the preview with a running clock, which animations need. */
 export async function openPhone(page, phone) {
@@ -13,6 +13,14 @@ export async function openPhone(page, phone) {
 export async function loadTourData(page) {
   for (const label of ['Airplane mode', 'Grant Pro', 'Load three months', 'Use long names']) {
     await runHiddenPanelAction(page, label);
+  }
+}
+
+/** Waits for the sample data's values, because a row that moves during a press misses it. */
+export async function openLoadedSettings(page) {
+  await openTab(page, 'Settings');
+  for (const text of ['Monday', 'Off', '2 on', '10 hours', 'Last sync', '1 overdue', 'USD', 'A4']) {
+    await page.getByText(text, { exact: true }).waitFor();
   }
 }
 

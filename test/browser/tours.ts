@@ -2,6 +2,7 @@
 import { expect } from '@playwright/test';
 import { getButton, openTab } from './preview';
 import { runHiddenPanelAction } from './phone';
+import { openLoadedSettings } from './tourSetup';
 
 export async function tourFreshInstall({ page, pressButton, inspectWhenLoaded }) {
   await inspectWhenLoaded('Empty Track', 'Where does your time go?');
@@ -83,7 +84,7 @@ async function tourSearch({ page, pressButton, inspectWhenLoaded }) {
   await getButton(page.getByRole('alertdialog'), 'Delete').click();
   await pressButton('Dismiss');
   await pressButton('Back');
-  await openTab(page, 'Settings');
+  await openLoadedSettings(page);
   await pressButton(/^Recently deleted/);
   await inspectWhenLoaded('Recently deleted', /^Restore all/);
 }
@@ -110,7 +111,7 @@ async function tourInsightsAndGoals({ page, pressButton, selectRadio, inspectWhe
 }
 
 async function tourInvoices({ page, pressButton, inspectWhenLoaded }) {
-  await openTab(page, 'Settings');
+  await openLoadedSettings(page);
   await pressButton(/^Currency/);
   await inspectWhenLoaded('Currency sheet', /^USD ·/);
   await pressButton('Close');
@@ -135,7 +136,7 @@ async function tourInvoices({ page, pressButton, inspectWhenLoaded }) {
 }
 
 async function tourAutomation({ page, pressButton, selectRadio, inspectWhenLoaded }) {
-  await openTab(page, 'Settings');
+  await openLoadedSettings(page);
   await pressButton(/^Reminders/);
   await inspectWhenLoaded('Reminders', /^Morning run/);
   await pressButton(/^Morning run/);
@@ -164,7 +165,7 @@ async function tourAutomation({ page, pressButton, selectRadio, inspectWhenLoade
 }
 
 async function tourFiles({ page, pressButton, pickFile, inspectWhenLoaded }) {
-  await openTab(page, 'Settings');
+  await openLoadedSettings(page);
   await pressButton(/^Export CSV/);
   await inspectWhenLoaded('Export CSV', /^[\d,]+h$/);
   await pressButton('Back');
@@ -184,7 +185,7 @@ async function tourFiles({ page, pressButton, pickFile, inspectWhenLoaded }) {
 
 async function tourSettings({ page, pressButton, selectRadio, inspectWhenLoaded }) {
   await pressButton(/^Client work.* today$/);
-  await openTab(page, 'Settings');
+  await openLoadedSettings(page);
   await runHiddenPanelAction(page, 'Airplane mode');
   await inspectWhenLoaded('Settings', /^Nothing$/);
   await runHiddenPanelAction(page, 'Airplane mode');
@@ -206,7 +207,7 @@ async function tourSettings({ page, pressButton, selectRadio, inspectWhenLoaded 
 async function tourRecovery({ page, pressButton, inspectWhenLoaded }) {
   // The daily snapshot is taken a few seconds after launch.
   await page.reload();
-  await openTab(page, 'Settings');
+  await openLoadedSettings(page);
   await page.clock.fastForward(5000);
   await pressButton(/^Backups/);
   await expect(async () => {
