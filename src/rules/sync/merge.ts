@@ -17,6 +17,11 @@ function sortKeys(_key: string, value: unknown): unknown {
   );
 }
 
+/** Omits `invoiceId`, which each phone derives itself, so it can differ within one version. */
+function getTieBreakKey<Kind extends RecordKind>(kind: Kind, record: StoredRecord<Kind>): string {
+  return JSON.stringify({ ...serializeRecord(kind, record), invoiceId: undefined }, sortKeys);
+}
+
 /**
  * The later `updatedAt` wins. A tie goes to a live record over a deleted one, and then to the
  * greater content, so every phone picks the same version. Equal versions return `remote`.
@@ -32,9 +37,7 @@ function selectWinner<Kind extends RecordKind>(
   if (local.deleted !== remote.deleted) {
     return remote.deleted ? local : remote;
   }
-  const localText = JSON.stringify(serializeRecord(kind, local), sortKeys);
-  const remoteText = JSON.stringify(serializeRecord(kind, remote), sortKeys);
-  return localText > remoteText ? local : remote;
+  return getTieBreakKey(kind, local) > getTieBreakKey(kind, remote) ? local : remote;
 }
 
 export function mergeVersions<Kind extends RecordKind>(
