@@ -8,7 +8,7 @@ import { layout } from '../components/layout.styles';
 import { UserError } from '../rules/errors';
 import {
   loadNotificationPermission,
-  requestNotificationPermission,
+  promptForNotificationAccess,
 } from '../services/notifications/permission';
 import { useErrorReporter } from './useAction';
 import { useDialog } from './useDialog';
@@ -43,7 +43,7 @@ export function useNotificationPrompt(): () => Promise<void> {
       cancelLabel: 'Not now',
     });
     if (shouldRequest) {
-      await requestNotificationPermission(services);
+      await promptForNotificationAccess(services);
     }
   }
 

@@ -46,7 +46,7 @@ async function pickColumn(role, column) {
   await pressControl('radio', new RegExp(`^${column}`));
 }
 
-test('acceptance 9: export, delete all entries and import gives the same count and totals', async () => {
+test('check 9: export, delete all entries and import gives the same count and totals', async () => {
   await addHistory();
   const expectedEntries = await describeEntries(app.services);
   await pressButton(/^Export CSV/);

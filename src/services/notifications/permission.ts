@@ -5,7 +5,7 @@ export function loadNotificationPermission({ devices }: Services): Promise<Notif
   return devices.notifications.getPermission();
 }
 
-export async function requestNotificationPermission({ database, devices }: Services) {
+export async function promptForNotificationAccess({ database, devices }: Services) {
   await devices.notifications.requestPermission();
   database.announceChange('environment');
 }
