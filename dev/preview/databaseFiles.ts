@@ -40,9 +40,19 @@ export function createBrowserDatabaseFiles() {
           close: async () => undefined,
         };
       }
+      let isClosed = false;
       return {
-        query: (sql, params) => callWorker('query', fileName, sql, params),
-        close: () => callWorker('close', fileName),
+        async query(sql, params) {
+          // The worker identifies a connection by file name, so a late query would reach the next one.
+          if (isClosed) {
+            throw new Error(`The connection to "${fileName}" is closed`);
+          }
+          return callWorker('query', fileName, sql, params);
+        },
+        close() {
+          isClosed = true;
+          return callWorker('close', fileName);
+        },
       };
     },
     getPath: fileName => `/${fileName}`,
