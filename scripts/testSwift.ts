@@ -45,9 +45,13 @@ async function seedActivities(database: Database) {
 async function main() {
   await writeFixture('empty');
   await writeFixture('activities', seedActivities);
-  execFileSync('swift', ['test', '--package-path', PACKAGE_PATH, ...process.argv.slice(2)], {
-    stdio: 'inherit',
-  });
+  execFileSync(
+    'swift',
+    ['test', '--disable-swift-testing', '--package-path', PACKAGE_PATH, ...process.argv.slice(2)],
+    {
+      stdio: 'inherit',
+    },
+  );
 
   const swiftFiles = listTargetFiles().filter(path => path.endsWith('.swift'));
   execFileSync('swiftc', ['-parse', '-parse-as-library', ...swiftFiles], { stdio: 'inherit' });
