@@ -43,6 +43,14 @@ export function getPeriodBounds(
   return { start: getPeriodStart(offset).getTime(), end: getPeriodStart(offset + 1).getTime() };
 }
 
+/** Returns the last `dayCount` whole days, ending with the day that contains `now`. */
+export function getRecentDays(dayCount: number, now: number): Interval {
+  return {
+    start: getPeriodBounds('day', now, { offset: 1 - dayCount }).start,
+    end: getPeriodBounds('day', now).end,
+  };
+}
+
 /** Splits `range` at period boundaries. The first and last periods are clipped to `range`. */
 export function splitIntoPeriods(
   range: Interval,

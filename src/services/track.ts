@@ -1,8 +1,9 @@
 import { getCatalog } from '../db/repositories/catalog';
 import { findContinuableActivityId, findRunningEntry } from '../db/repositories/entries';
-import { sumTrackedTime, type ActivityTotals } from '../db/repositories/totals';
+import { sumTrackedTime } from '../db/repositories/totals';
 import { getPeriodBounds } from '../rules/calendar';
 import type { Catalog } from '../rules/catalog';
+import type { ActivityTotals } from '../types/insights';
 import type { Entry } from '../types/records';
 import type { Services } from './context';
 

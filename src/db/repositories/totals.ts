@@ -11,8 +11,6 @@ import { BUCKET_MS, BUCKET_SHIFT, ROLLUP_MINOR_UNITS } from '../schema/rollups';
 import { selectJson, type Session } from '../session';
 import { buildEntriesInRange } from './entries';
 
-export type { ActivityTotals };
-
 /** A quantity that is summed over entries. */
 interface Measure {
   /** What an entry contributes to a range that it intersects. */

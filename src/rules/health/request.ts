@@ -1,7 +1,5 @@
 import * as v from 'valibot';
 import { DAY_MS } from '../../constants/time';
-import type { Interval } from '../../types/time';
-import { getPeriodBounds } from '../calendar';
 import { getLength } from '../intervals';
 import type { SettingDefinition } from '../settings';
 
@@ -51,11 +49,3 @@ export const HAS_REQUESTED_HEALTH_ACCESS: SettingDefinition<boolean> = {
   schema: v.boolean(),
   defaultValue: false,
 };
-
-/** Returns the last `dayCount` calendar days, today included. */
-export function getRecentDays(dayCount: number, now: number): Interval {
-  return {
-    start: getPeriodBounds('day', now, { offset: 1 - dayCount }).start,
-    end: getPeriodBounds('day', now).end,
-  };
-}

@@ -78,11 +78,6 @@ export function findCustomRangeError(range: Interval, now: number): string | nul
     : null;
 }
 
-/** Returns the `dayCount` days that end with today. */
-export function getRecentDays(dayCount: number, now: number): Interval {
-  return getWholeDays(addDays(now, 1 - dayCount), now);
-}
-
 /** Returns the range before or after that of `period`. A custom range moves by its own length. */
 function getAdjacentRange(
   period: Exclude<InsightsPeriod, { kind: 'allTime' }>,

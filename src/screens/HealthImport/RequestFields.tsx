@@ -3,8 +3,9 @@ import { ActivitySelect } from '../../components/ActivitySelect';
 import { DateRangeFields } from '../../components/DateRangeFields';
 import { FormField } from '../../components/FormField';
 import { RangePresets } from '../../components/RangePresets';
+import { getRecentDays } from '../../rules/calendar';
 import { listUnarchivedActivities, type Catalog } from '../../rules/catalog';
-import { getRecentDays, type HealthRequest } from '../../rules/health/request';
+import { type HealthRequest } from '../../rules/health/request';
 
 const RANGE_PRESETS = [
   { label: '7 days', dayCount: 7 },

@@ -7,11 +7,8 @@ import { FieldError } from '../../components/FormField';
 import { layout } from '../../components/layout.styles';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Sheet } from '../../components/Sheet';
-import {
-  createCustomPeriod,
-  findCustomRangeError,
-  getRecentDays,
-} from '../../rules/insights/period';
+import { getRecentDays } from '../../rules/calendar';
+import { createCustomPeriod, findCustomRangeError } from '../../rules/insights/period';
 import type { InsightsPeriod } from '../../types/insights';
 import type { Interval } from '../../types/time';
 

@@ -1,5 +1,5 @@
 import { getSetting } from '../../db/repositories/settings';
-import { sumTrackedTime, type ActivityTotals } from '../../db/repositories/totals';
+import { sumTrackedTime } from '../../db/repositories/totals';
 import { countDaysBetween, getPeriodBounds } from '../../rules/calendar';
 import { groupBy } from '../../rules/collections';
 import {
@@ -11,6 +11,7 @@ import {
 } from '../../rules/goals/history';
 import { listActiveGoals } from '../../rules/goals/selection';
 import { WEEK_STARTS_ON } from '../../rules/settings';
+import type { ActivityTotals } from '../../types/insights';
 import type { Interval } from '../../types/time';
 import type { Services } from '../context';
 import { listResolvedGoals } from './progress';
